@@ -1,0 +1,30 @@
+import type { DrainageClass, Exposure, Network, Terrain } from '@treadcast/common';
+
+export type Soil = Pick<Network, 'terrain' | 'drainageClass'>;
+
+export interface GroundParameters {
+  /** k: the score points that 1 mm of rain costs. */
+  rainCoefficient: number;
+  /** τ: the time constant of drainage in warm ground. */
+  decayHours: number;
+  /** The fraction of the drainage rate that remains in cold ground. */
+  minDrainageFactor: number;
+  /** The fraction of `solarWm2` that reaches the ground. */
+  solarFraction: number;
+}
+
+const RAIN_COEFFICIENTS: Record<Terrain, number> = { clay: 6, loam: 4, rocky: 3, sand: 2 };
+const DECAY_HOURS: Record<DrainageClass, number> = { fast: 18, moderate: 36, slow: 60 };
+const MIN_DRAINAGE_FACTORS: Record<DrainageClass, number> = { fast: 0.6, moderate: 0.1, slow: 0.1 };
+const SHADED_DECAY_MULTIPLIER = 1.5;
+const SHADED_SOLAR_FRACTION = 0.5;
+
+export function getGroundParameters(soil: Soil, exposure: Exposure): GroundParameters {
+  const isShaded = exposure === 'shaded';
+  return {
+    rainCoefficient: RAIN_COEFFICIENTS[soil.terrain],
+    decayHours: DECAY_HOURS[soil.drainageClass] * (isShaded ? SHADED_DECAY_MULTIPLIER : 1),
+    minDrainageFactor: MIN_DRAINAGE_FACTORS[soil.drainageClass],
+    solarFraction: isShaded ? SHADED_SOLAR_FRACTION : 1,
+  };
+}

@@ -30,8 +30,8 @@ export async function runAdminStatement(statement: string): Promise<void> {
 }
 
 /** Creates a migrated database with a unique name on the server at DATABASE_URL. */
-export async function createDatabase(purpose: 'dev' | 'test' | 'bench'): Promise<DevDatabase> {
-  const name = `treadcast_${purpose}_${randomUUID().slice(0, 8)}`;
+export async function createDatabase(): Promise<DevDatabase> {
+  const name = `treadcast_temporary_${randomUUID().slice(0, 8)}`;
   const identifier = pg.escapeIdentifier(name);
   await runAdminStatement(`CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`);
 

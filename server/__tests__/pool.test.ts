@@ -4,7 +4,7 @@ import { connectPool, runInTransaction } from '../src/db/pool.ts';
 
 let database;
 beforeAll(async () => {
-  database = await createDatabase('test');
+  database = await createDatabase();
 });
 afterAll(() => database.drop());
 

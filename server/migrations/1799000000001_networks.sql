@@ -20,6 +20,21 @@ CREATE TABLE networks (
 
 CREATE INDEX networks_location_index ON networks (lat, lon);
 
+-- Derived from each network's name, town and region at import.
+CREATE TABLE network_search_terms (
+  network_id text PRIMARY KEY REFERENCES networks ON DELETE CASCADE,
+  normalized_name text NOT NULL,
+  words tsvector NOT NULL,
+  typo_keys tsvector NOT NULL
+);
+
+-- Without fastupdate, a search never scans a pending list left by an import.
+CREATE INDEX network_search_words_index ON network_search_terms USING gin (words)
+  WITH (fastupdate = off);
+CREATE INDEX network_search_typo_keys_index ON network_search_terms USING gin (typo_keys)
+  WITH (fastupdate = off);
+
 -- Down Migration
 
+DROP TABLE network_search_terms;
 DROP TABLE networks;

@@ -14,10 +14,12 @@ export const serverConfigSchema = databaseConfigSchema.extend({
   WEATHER_API_KEY: z.string().optional(),
   WEATHER_MODEL: z.string().regex(/^\w+$/, 'must be the name of one model').optional(),
   WEATHER_REFRESH_MINUTES: z.coerce.number().int().min(15).max(360).default(120),
+  WEATHER_TIMEOUT_SECONDS: z.coerce.number().positive().max(600).default(30),
+  SERVER_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(1200),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 export type ServerConfig = z.infer<typeof serverConfigSchema>;

@@ -1,0 +1,22 @@
+import { systemClock } from '@treadcast/common';
+import type { AppDependencies } from './app.ts';
+import { loadConfig, serverConfigSchema } from './config.ts';
+import { connectPool } from './db/pool.ts';
+import type { WorkerDependencies } from './jobs/worker.ts';
+import { createLogger } from './logger.ts';
+import { createWeatherClient } from './weather/weatherClient.ts';
+
+export async function createProductionDependencies(): Promise<
+  AppDependencies & WorkerDependencies
+> {
+  const config = loadConfig(serverConfigSchema);
+  const logger = createLogger(config.LOG_LEVEL);
+  return {
+    config,
+    logger,
+    pool: await connectPool(config.DATABASE_URL, logger),
+    clock: systemClock,
+    weatherClient: createWeatherClient({ config, logger, clock: systemClock }),
+    weatherSourceName: 'Open-Meteo.com',
+  };
+}

@@ -1,0 +1,3 @@
+export const DEV_API_PORT = 3000;
+export const PREVIEW_PORT = 5173;
+export const METRO_PORT = 8081;

@@ -15,3 +15,11 @@ export const networkIdSchema = z
 
 export const coordinatesSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
+
+const MAX_RADIUS_KM = 500;
+export const radiusKmSchema = z.number().positive().max(MAX_RADIUS_KM);
+
+/** An opaque value that a store or a push service issued. */
+export const tokenSchema = z
+  .string()
+  .regex(/^[ -~]{1,12000}$/, 'must be 1 to 12000 printable ASCII characters');

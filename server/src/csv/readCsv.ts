@@ -16,6 +16,11 @@ export const decimalSchema = z
   .transform(cell => Number(cell.replace(',', '.')))
   .pipe(z.number());
 
+/** Unlike `.optional()`, this keeps the column itself required. */
+export function allowEmptyCells<Output>(cellSchema: z.ZodType<Output, string>) {
+  return z.custom<string | undefined>().pipe(cellSchema.optional());
+}
+
 function parseHeader({ line, cells }: CsvRecord, rowSchema: z.ZodObject): string[] {
   const names = cells.map(toColumnName);
   const duplicateName = names.find((name, index) => name !== '' && names.indexOf(name) < index);

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '@treadcast/common';
 import { z } from 'zod';
-import { decimalSchema, readCsv, type CsvRow } from '../csv/readCsv.ts';
+import { allowEmptyCells, decimalSchema, readCsv, type CsvRow } from '../csv/readCsv.ts';
 import type { WeatherSeries } from '../model/weatherSeries.ts';
 
 export interface WeatherRecord {
@@ -12,11 +12,10 @@ export interface WeatherRecord {
 /** About 57 years. Bounds the memory that one mistyped year can allocate. */
 const MAX_HOUR_COUNT = 500_000;
 
-/** A required column whose cells may be empty. The range rejects codes such as -9999. */
+/** The range rejects missing-value codes such as -9999. */
 function createMeasurementSchema(min: number, max: number) {
   const message = `expected a number from ${min} to ${max}`;
-  const valueSchema = decimalSchema.pipe(z.number().min(min, message).max(max, message));
-  return z.custom<string | undefined>().pipe(valueSchema.optional());
+  return allowEmptyCells(decimalSchema.pipe(z.number().min(min, message).max(max, message)));
 }
 
 export const weatherRowSchema = z.object({

@@ -19,3 +19,4 @@ export * from './time.ts';
 export * from './units.ts';
 export * from './verdict.ts';
 export * from './watchLimits.ts';
+export * from './widgetSnapshot.ts';

@@ -1,0 +1,195 @@
+import { z } from 'zod';
+import { getScoreAt } from './currentScore.ts';
+import { formatDayTime, formatModelTime, type ClockFormat } from './formatTime.ts';
+import { findNextRideableTime } from './rideableTime.ts';
+import { verdictSchema } from './schemas/fields.ts';
+import { CONDITIONS_FORECAST_HOURS, type Conditions, type Network } from './schemas/network.ts';
+import type { Reading } from './schemas/reading.ts';
+import { DAY_MS, floorToHour, HOUR_MS, toLocalTime, toWallClock, type LocalTime } from './time.ts';
+import { getVerdict, isRideable, VERDICT_LABELS, type Verdict } from './verdict.ts';
+
+/** The native readers ignore a snapshot of any other version. */
+export const WIDGET_SNAPSHOT_VERSION = 1;
+export const APP_URL_PREFIX = 'treadcast://';
+
+const MAX_ROW_COUNT = 4;
+/** Keeps the spoken summary under a minute. */
+const MAX_SUMMARY_NETWORK_COUNT = 10;
+
+const widgetRowSchema = z.object({
+  name: z.string(),
+  url: z.string(),
+  /** Selects the badge color. Null where `verdictLabel` says that there is no verdict. */
+  verdict: verdictSchema.nullable(),
+  verdictLabel: z.string(),
+  modelTimeLabel: z.string(),
+});
+
+const widgetEntrySchema = z.object({
+  startTimeMs: z.int(),
+  rows: z.array(widgetRowSchema).max(MAX_ROW_COUNT),
+  /** The reply of the "Check my watched trails" shortcut. */
+  summary: z.string(),
+});
+export type WidgetEntry = z.infer<typeof widgetEntrySchema>;
+
+export const widgetSnapshotSchema = z.object({
+  version: z.literal(WIDGET_SNAPSHOT_VERSION),
+  /** In time order. Each entry is valid until the next starts; the last has no verdicts and no end. */
+  entries: z.array(widgetEntrySchema).min(1),
+});
+export type WidgetSnapshot = z.infer<typeof widgetSnapshotSchema>;
+
+/** A `WatchSummary` satisfies this type. */
+export interface WidgetWatch {
+  network: Pick<Network, 'id' | 'name'>;
+  muted: boolean;
+  conditions: Conditions | null;
+  /** Used in place of `conditions`, unless those have the later model time. */
+  reading?: Pick<Reading, 'modelTime' | 'hourlyPoints'> | null;
+}
+
+interface WatchForecast {
+  network: WidgetWatch['network'];
+  modelTime: LocalTime | null;
+  nextRideableTime: LocalTime | null;
+  getScore(timeMs: number): number | null;
+}
+
+interface WatchStatus {
+  network: WidgetWatch['network'];
+  verdict: Verdict | null;
+  verdictLabel: string;
+  modelTimeText: string | null;
+  rideableTimeText: string | null;
+}
+
+function selectForecast(
+  { network, conditions, reading }: WidgetWatch,
+  nowMs: number,
+): WatchForecast {
+  const conditionsModelTimeMs = conditions ? Date.parse(conditions.modelTime) : -Infinity;
+  if (reading?.modelTime && Date.parse(reading.modelTime) >= conditionsModelTimeMs) {
+    const { modelTime, hourlyPoints } = reading;
+    const scoresByHour = new Map(hourlyPoints.map(point => [Date.parse(point.time), point.score]));
+    return {
+      network,
+      modelTime,
+      nextRideableTime: findNextRideableTime(hourlyPoints, nowMs),
+      getScore: timeMs => scoresByHour.get(floorToHour(timeMs)) ?? null,
+    };
+  }
+  return {
+    network,
+    modelTime: conditions?.modelTime ?? null,
+    nextRideableTime: conditions?.nextRideableTime ?? null,
+    getScore: timeMs => conditions && getScoreAt(conditions, timeMs),
+  };
+}
+
+/** `nowMs`, then each full hour and each local midnight up to `endMs`. */
+function listEntryTimes(forecasts: WatchForecast[], nowMs: number, endMs: number): number[] {
+  const times = new Set([nowMs]);
+  for (let hourMs = floorToHour(nowMs) + HOUR_MS; hourMs <= endMs; hourMs += HOUR_MS) {
+    times.add(hourMs);
+  }
+  // Newfoundland's midnight is not a full UTC hour.
+  for (const modelTime of forecasts.flatMap(forecast => forecast.modelTime ?? [])) {
+    const elapsedDayMs = toWallClock(toLocalTime(endMs, modelTime)).getTime() % DAY_MS;
+    for (let midnightMs = endMs - elapsedDayMs; midnightMs > nowMs; midnightMs -= DAY_MS) {
+      times.add(midnightMs);
+    }
+  }
+  return [...times].sort((a, b) => a - b);
+}
+
+function getWatchStatus(
+  { network, modelTime, nextRideableTime }: WatchForecast,
+  score: number | null,
+  timeMs: number,
+  clock: ClockFormat,
+): WatchStatus {
+  const verdict = score === null ? null : getVerdict(score);
+  const isRideableLater =
+    score !== null &&
+    !isRideable(score) &&
+    nextRideableTime !== null &&
+    Date.parse(nextRideableTime) > timeMs;
+  return {
+    network,
+    verdict,
+    verdictLabel: verdict ? VERDICT_LABELS[verdict] : 'NO ESTIMATE',
+    modelTimeText: modelTime && formatModelTime(modelTime, timeMs, clock),
+    rideableTimeText: isRideableLater
+      ? formatDayTime(nextRideableTime, toLocalTime(timeMs, nextRideableTime), clock)
+      : null,
+  };
+}
+
+function buildRow({ network, verdict, verdictLabel, modelTimeText }: WatchStatus) {
+  return {
+    name: network.name,
+    url: `${APP_URL_PREFIX}networks/${network.id}`,
+    verdict,
+    verdictLabel,
+    modelTimeLabel: modelTimeText ? `Model time ${modelTimeText}` : 'Tap to update',
+  };
+}
+
+/** A model time that all `statuses` share is stated once, at the end. */
+function formatSummary(statuses: WatchStatus[], watchCount: number): string {
+  if (watchCount === 0) {
+    return 'You are not watching any networks yet. Watch one in Treadcast to check it here.';
+  }
+  const modelTimeTexts = [...new Set(statuses.flatMap(status => status.modelTimeText ?? []))];
+  const isModelTimeShared = modelTimeTexts.length === 1;
+  const sentences = statuses.map(({ network, verdictLabel, modelTimeText, rideableTimeText }) => {
+    const rideableClause = rideableTimeText ? `, rideable by ${rideableTimeText}` : '';
+    const modelClause = modelTimeText && !isModelTimeShared ? `, model time ${modelTimeText}` : '';
+    return `${network.name}: ${verdictLabel.toLowerCase()}${rideableClause}${modelClause}.`;
+  });
+  if (isModelTimeShared) {
+    sentences.push(`Model time ${modelTimeTexts[0]}.`);
+  }
+  if (watchCount > statuses.length) {
+    sentences.push(`See ${watchCount - statuses.length} more on the Watched tab.`);
+  }
+  return sentences.join(' ');
+}
+
+/**
+ * Formats all that the widget and the shortcut display from `nowMs` on, so that native code only
+ * selects an entry. Active watches come first; otherwise the order of `watches` is kept.
+ */
+export function buildWidgetSnapshot(
+  watches: readonly WidgetWatch[],
+  nowMs: number,
+  clock: ClockFormat,
+): WidgetSnapshot {
+  const forecasts = [
+    ...watches.filter(({ muted }) => !muted),
+    ...watches.filter(({ muted }) => muted),
+  ]
+    .slice(0, MAX_SUMMARY_NETWORK_COUNT)
+    .map(watch => selectForecast(watch, nowMs));
+  const endMs = floorToHour(nowMs) + CONDITIONS_FORECAST_HOURS * HOUR_MS;
+
+  const entries: WidgetEntry[] = [];
+  for (const timeMs of listEntryTimes(forecasts, nowMs, endMs)) {
+    const statuses = forecasts.map(forecast =>
+      getWatchStatus(forecast, timeMs < endMs ? forecast.getScore(timeMs) : null, timeMs, clock),
+    );
+    const summary = formatSummary(statuses, watches.length);
+    // `summary` contains every value of the rows, so an equal summary means an equal entry.
+    if (summary !== entries[entries.length - 1]?.summary) {
+      const rows = statuses.slice(0, MAX_ROW_COUNT).map(buildRow);
+      entries.push({ startTimeMs: timeMs, rows, summary });
+    }
+  }
+  return { version: WIDGET_SNAPSHOT_VERSION, entries };
+}
+
+/** The last entry that has started at `timeMs`, else the first. The native readers do the same. */
+export function getWidgetEntryAt({ entries }: WidgetSnapshot, timeMs: number): WidgetEntry {
+  return entries.reduce((current, entry) => (entry.startTimeMs <= timeMs ? entry : current));
+}

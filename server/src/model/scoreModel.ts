@@ -1,8 +1,19 @@
 import type { SurfaceState } from '@treadcast/common';
-import { advanceGround, createGroundState, type GroundState } from './ground.ts';
+import {
+  advanceGround,
+  createGroundState,
+  getGroundScore,
+  getScoreTerms,
+  type GroundState,
+} from './ground.ts';
 import type { ScoreTerms } from './scoreTerms.ts';
 import { getGroundParameters, type Soil } from './soil.ts';
-import { interpolateGaps, type WeatherSeries } from './weatherSeries.ts';
+import {
+  getWeatherHour,
+  interpolateGaps,
+  isHourComplete,
+  type WeatherSeries,
+} from './weatherSeries.ts';
 
 export { roundTerms } from './scoreTerms.ts';
 export type { Soil };
@@ -15,6 +26,7 @@ export interface ModelState {
   noEstimateHoursLeft: number;
 }
 
+/** The terms are unrounded, and describe the exposed ground, like `score` and `surfaceState`. */
 export interface HourScore extends ScoreTerms {
   score: number;
   shadedScore: number;
@@ -23,6 +35,7 @@ export interface HourScore extends ScoreTerms {
 
 /** A storm inside a gap in `precipMm` would decide the verdict for about this long. */
 const NO_ESTIMATE_HOURS_AFTER_GAP = 72;
+/** The initial ground temperature is the mean air temperature over one daily cycle. */
 const INITIAL_TEMP_HOURS = 24;
 
 /** The state before the first hour of `series`. `snowDepthM` is the snow depth at that hour. */
@@ -30,9 +43,23 @@ export function createInitialState(series: WeatherSeries, snowDepthM: number | n
   const tempsC = series.tempC.filter(tempC => tempC !== null).slice(0, INITIAL_TEMP_HOURS);
   const meanTempC = tempsC.reduce((sum, tempC) => sum + tempC, 0) / Math.max(1, tempsC.length);
   return {
-    exposed: createGroundState(meanTempC, (snowDepthM ?? 0) * 300),
-    shaded: createGroundState(meanTempC, (snowDepthM ?? 0) * 300),
+    exposed: createGroundState(meanTempC, snowDepthM ?? 0),
+    shaded: createGroundState(meanTempC, snowDepthM ?? 0),
     noEstimateHoursLeft: 0,
+  };
+}
+
+function getHourScore({ exposed, shaded }: ModelState): HourScore {
+  const { rainPenalty, dryingBonus, coldPenalty } = getScoreTerms(exposed);
+  const score = getGroundScore(exposed);
+  return {
+    score,
+    // Shaded ground is never drier, but floating-point error could round a tie the other way.
+    shadedScore: Math.min(score, getGroundScore(shaded)),
+    surfaceState: exposed.surfaceState,
+    rainPenalty,
+    dryingBonus,
+    coldPenalty,
   };
 }
 
@@ -40,43 +67,21 @@ function runModel(series: WeatherSeries, soil: Soil, initialState: ModelState, h
   const filledSeries = interpolateGaps(series);
   const exposedParameters = getGroundParameters(soil, 'exposed');
   const shadedParameters = getGroundParameters(soil, 'shaded');
-  const state: ModelState = {
-    ...initialState,
-    exposed: { ...initialState.exposed },
-    shaded: { ...initialState.shaded },
-  };
+  const state = structuredClone(initialState);
   const scores: (HourScore | null)[] = [];
 
   for (let index = 0; index < hourCount; index++) {
-    const precipMm = filledSeries.precipMm[index] ?? null;
-    const tempC = filledSeries.tempC[index] ?? null;
-    const humidityPct = filledSeries.humidityPct[index] ?? null;
-    const solarWm2 = filledSeries.solarWm2[index] ?? null;
-    const windKph = filledSeries.windKph[index] ?? null;
+    // An incomplete hour still advances the state, so that its rain counts in later hours.
+    const weather = getWeatherHour(filledSeries, index, state.exposed.groundTempC);
+    advanceGround(state.exposed, weather, exposedParameters);
+    advanceGround(state.shaded, weather, shadedParameters);
 
-    // An incomplete hour still advances the state, so that its rain counts. The defaults add no drying.
-    const weather = {
-      precipMm: precipMm ?? 0,
-      tempC: tempC ?? state.exposed.groundTempC,
-      humidityPct: humidityPct ?? 100,
-      solarWm2: solarWm2 ?? 0,
-      windKph: windKph ?? 0,
-    };
-    const exposed = advanceGround(state.exposed, weather, exposedParameters);
-    const shaded = advanceGround(state.shaded, weather, shadedParameters);
-
-    const isComplete =
-      precipMm !== null &&
-      tempC !== null &&
-      humidityPct !== null &&
-      solarWm2 !== null &&
-      windKph !== null;
-    const hasEstimate = isComplete && state.noEstimateHoursLeft === 0;
+    const hasEstimate = state.noEstimateHoursLeft === 0 && isHourComplete(filledSeries, index);
+    scores.push(hasEstimate ? getHourScore(state) : null);
     state.noEstimateHoursLeft =
-      precipMm === null ? NO_ESTIMATE_HOURS_AFTER_GAP : Math.max(0, state.noEstimateHoursLeft - 1);
-    scores.push(
-      hasEstimate ? { shadedScore: Math.min(exposed.score, shaded.score), ...exposed } : null,
-    );
+      filledSeries.precipMm[index] === null
+        ? NO_ESTIMATE_HOURS_AFTER_GAP
+        : Math.max(0, state.noEstimateHoursLeft - 1);
   }
   return { scores, state };
 }

@@ -15,16 +15,26 @@ export interface GroundParameters {
 
 const RAIN_COEFFICIENTS: Record<Terrain, number> = { clay: 6, loam: 4, rocky: 3, sand: 2 };
 const DECAY_HOURS: Record<DrainageClass, number> = { fast: 18, moderate: 36, slow: 60 };
-const MIN_DRAINAGE_FACTORS: Record<DrainageClass, number> = { fast: 0.6, moderate: 0.1, slow: 0.1 };
 const SHADED_DECAY_MULTIPLIER = 1.5;
 const SHADED_SOLAR_FRACTION = 0.5;
+
+/** Coarse soils drain by gravity in any season. Both factors are estimates: no record tests them. */
+const FAST_MIN_DRAINAGE_FACTOR = 0.6;
+const COARSE_MIN_DRAINAGE_FACTOR = 0.3;
+
+function getMinDrainageFactor({ terrain, drainageClass }: Soil): number {
+  if (drainageClass === 'fast') {
+    return FAST_MIN_DRAINAGE_FACTOR;
+  }
+  return terrain === 'rocky' || terrain === 'sand' ? COARSE_MIN_DRAINAGE_FACTOR : 0;
+}
 
 export function getGroundParameters(soil: Soil, exposure: Exposure): GroundParameters {
   const isShaded = exposure === 'shaded';
   return {
     rainCoefficient: RAIN_COEFFICIENTS[soil.terrain],
     decayHours: DECAY_HOURS[soil.drainageClass] * (isShaded ? SHADED_DECAY_MULTIPLIER : 1),
-    minDrainageFactor: MIN_DRAINAGE_FACTORS[soil.drainageClass],
+    minDrainageFactor: getMinDrainageFactor(soil),
     solarFraction: isShaded ? SHADED_SOLAR_FRACTION : 1,
   };
 }

@@ -46,3 +46,28 @@ export function interpolateGaps(series: WeatherSeries): WeatherSeries {
     windKph: interpolateValues(series.windKph),
   };
 }
+
+export function isHourComplete(series: WeatherSeries, index: number): boolean {
+  return (
+    series.precipMm[index] !== null &&
+    series.tempC[index] !== null &&
+    series.humidityPct[index] !== null &&
+    series.solarWm2[index] !== null &&
+    series.windKph[index] !== null
+  );
+}
+
+/** The hour at `index`. Missing values default to saturated, dark, still air at `defaultTempC`. */
+export function getWeatherHour(
+  series: WeatherSeries,
+  index: number,
+  defaultTempC: number,
+): WeatherHour {
+  return {
+    precipMm: Math.max(0, series.precipMm[index] ?? 0),
+    tempC: series.tempC[index] ?? defaultTempC,
+    humidityPct: series.humidityPct[index] ?? 100,
+    solarWm2: series.solarWm2[index] ?? 0,
+    windKph: series.windKph[index] ?? 0,
+  };
+}

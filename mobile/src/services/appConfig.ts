@@ -1,4 +1,5 @@
-import NativeAppConfig from '../specs/NativeAppConfig';
+import { Platform } from 'react-native';
+import Config from 'react-native-config';
 
 export interface AppConfig {
   /** Has no trailing slash. */
@@ -10,6 +11,11 @@ export interface AppConfig {
 
 /** Returns the settings that the native build read from `mobile/.env`. */
 export function readAppConfig(): AppConfig {
-  const { apiUrl, supportEmail, hasMapsKey } = NativeAppConfig.getConstants();
-  return { apiUrl: apiUrl || null, supportEmail: supportEmail || null, hasMapsKey };
+  const mapsKey =
+    Platform.OS === 'ios' ? Config.GOOGLE_MAPS_IOS_KEY : Config.GOOGLE_MAPS_ANDROID_KEY;
+  return {
+    apiUrl: Config.API_URL?.trim().replace(/\/+$/, '') || null,
+    supportEmail: Config.SUPPORT_EMAIL?.trim() || null,
+    hasMapsKey: Boolean(mapsKey?.trim()),
+  };
 }

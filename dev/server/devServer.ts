@@ -10,12 +10,15 @@ import { createWeatherClient } from '@treadcast/server/src/weather/weatherClient
 import cors from 'cors';
 import express from 'express';
 import type { Logger } from 'pino';
+import { FakePurchaseVerifier } from '../billing/FakePurchaseVerifier.ts';
+import { FakeStore } from '../billing/FakeStore.ts';
 import { createDatabase } from '../database/databases.ts';
 import { FakeClock } from '../FakeClock.ts';
 import { startFakeWeatherServer } from '../weather/fakeWeatherServer.ts';
 import { generateWeather } from '../weather/generateWeather.ts';
 import type { WeatherSource } from '../weather/weatherSource.ts';
 import { createDevControls } from './devControls.ts';
+import { createStoreRouter } from './storeRoutes.ts';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(127\.0\.0\.1|localhost):\d+$/;
 
@@ -54,7 +57,16 @@ export async function startDevServer({
     WEATHER_API_URL: weatherServer.url,
   });
   const weatherClient = createWeatherClient({ config, clock, logger });
-  const dependencies = { config, pool, clock, logger, weatherClient, weatherSourceName };
+  const store = new FakeStore(clock);
+  const dependencies = {
+    config,
+    pool,
+    clock,
+    logger,
+    weatherClient,
+    weatherSourceName,
+    purchaseVerifier: new FakePurchaseVerifier(store),
+  };
 
   async function runJobs() {
     await refreshWeather(dependencies);
@@ -63,6 +75,7 @@ export async function startDevServer({
   const app = express()
     .use(cors({ origin: LOOPBACK_ORIGIN_PATTERN }))
     .use(createDevControls({ clock, weatherServer, runJobs }))
+    .use(createStoreRouter(store, dependencies))
     .use(createApp(dependencies))
     .use(createErrorHandler(logger));
   const api = await startHttpServer(app, { host, port }).catch(async (error: unknown) => {
@@ -74,6 +87,7 @@ export async function startDevServer({
     url: `http://${host}:${api.port}`,
     dependencies,
     weatherServer,
+    store,
     runJobs,
     async stop() {
       await Promise.all([api.stop(), weatherServer.stop()]);

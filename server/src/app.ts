@@ -4,15 +4,20 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import type { PurchaseVerifier } from './billing/purchaseVerifier.ts';
 import type { ServerConfig } from './config.ts';
 import { HttpError } from './httpError.ts';
 import { authenticateInstallation } from './middleware/authenticate.ts';
 import { createErrorHandler } from './middleware/handleError.ts';
 import { createRateLimiter } from './middleware/limitRate.ts';
 import { createRequestLogger } from './middleware/logRequest.ts';
+import { createEntitlementRouter } from './routes/entitlement.ts';
 import { createHealthRouter } from './routes/health.ts';
+import { createInstallationRouter } from './routes/installation.ts';
 import { createNetworksRouter } from './routes/networks.ts';
+import { createPlannerRouter } from './routes/planner.ts';
 import { createReadingsRouter } from './routes/readings.ts';
+import { createWatchesRouter } from './routes/watches.ts';
 
 const MAX_BODY_SIZE = '16kb';
 
@@ -21,6 +26,7 @@ export interface AppDependencies {
   pool: pg.Pool;
   clock: Clock;
   logger: Logger;
+  purchaseVerifier: PurchaseVerifier;
   /** Listed in each reading's `inputs.sources`. */
   weatherSourceName: string;
 }
@@ -45,6 +51,10 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createNetworksRouter(dependencies));
   app.use(createReadingsRouter(dependencies));
+  app.use(createWatchesRouter(dependencies));
+  app.use(createInstallationRouter(dependencies));
+  app.use(createEntitlementRouter(dependencies));
+  app.use(createPlannerRouter(dependencies));
 
   app.use(() => {
     throw new HttpError(404, 'NOT_FOUND', 'No route has this method and path');

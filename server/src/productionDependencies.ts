@@ -1,5 +1,6 @@
 import { systemClock } from '@treadcast/common';
 import type { AppDependencies } from './app.ts';
+import { unavailablePurchaseVerifier } from './billing/purchaseVerifier.ts';
 import { loadConfig, serverConfigSchema } from './config.ts';
 import { connectPool } from './db/pool.ts';
 import type { WorkerDependencies } from './jobs/worker.ts';
@@ -16,6 +17,7 @@ export async function createProductionDependencies(): Promise<
     logger,
     pool: await connectPool(config.DATABASE_URL, logger),
     clock: systemClock,
+    purchaseVerifier: unavailablePurchaseVerifier,
     weatherClient: createWeatherClient({ config, logger, clock: systemClock }),
     weatherSourceName: 'Open-Meteo.com',
   };

@@ -5,6 +5,7 @@ import { DRY_WEATHER } from '@treadcast/dev/weather/weatherSource.ts';
 import supertest from 'supertest';
 import { createLogger } from '../../src/logger.ts';
 import { hashInstallId } from '../../src/middleware/authenticate.ts';
+import { ALL_ALERTS } from './requestBodies.ts';
 
 /** A Thursday, at noon in Asheville. */
 export const START_HOUR_MS = Date.parse('2027-01-07T17:00:00Z');
@@ -32,6 +33,18 @@ export function createWeatherSource(getOverrides) {
     ...DRY_WEATHER,
     ...getOverrides((timeMs - START_HOUR_MS) / HOUR_MS),
   });
+}
+
+export async function watchNetworks(client, networkIds) {
+  for (const networkId of networkIds) {
+    await client.put(`/watches/${networkId}`).send(ALL_ALERTS).expect(200);
+  }
+}
+
+/** Buys a month of Pro in the fake store, and returns the response of `POST /entitlement`. */
+export async function purchasePro(client) {
+  const { body } = await client.post('/dev/store/purchase').send({ productId: 'pro-monthly' });
+  return client.post('/entitlement').send({ proof: body.proof }).expect(200);
 }
 
 /** Starts the API in its own database. It has no weather until `runJobs` is called. */

@@ -11,7 +11,7 @@ import {
 import type { SummaryRow } from '../db/networkLists.ts';
 import { formatZonedTime } from '../time/zonedTime.ts';
 
-function buildConditions(row: SummaryRow, nowMs: number): Conditions | null {
+export function buildConditions(row: SummaryRow, nowMs: number): Conditions | null {
   const { network, modelTimeMs, surfaceStateIndex, upcomingScores } = row;
   // The surface state is stored exactly where the hour has an estimate.
   if (modelTimeMs === null || upcomingScores === null || surfaceStateIndex === null) {

@@ -4,6 +4,7 @@ import { parseConfig, serverConfigSchema } from '@treadcast/server/src/config.ts
 import { upsertNetworks } from '@treadcast/server/src/db/networks.ts';
 import { startHttpServer } from '@treadcast/server/src/httpServer.ts';
 import { refreshWeather } from '@treadcast/server/src/jobs/refreshWeather.ts';
+import { sendDueMessages } from '@treadcast/server/src/jobs/sendDueMessages.ts';
 import { createLogger } from '@treadcast/server/src/logger.ts';
 import { createErrorHandler } from '@treadcast/server/src/middleware/handleError.ts';
 import { createWeatherClient } from '@treadcast/server/src/weather/weatherClient.ts';
@@ -14,10 +15,12 @@ import { FakePurchaseVerifier } from '../billing/FakePurchaseVerifier.ts';
 import { FakeStore } from '../billing/FakeStore.ts';
 import { createDatabase } from '../database/databases.ts';
 import { FakeClock } from '../FakeClock.ts';
+import { FakePushSender } from '../push/FakePushSender.ts';
 import { startFakeWeatherServer } from '../weather/fakeWeatherServer.ts';
 import { generateWeather } from '../weather/generateWeather.ts';
 import type { WeatherSource } from '../weather/weatherSource.ts';
 import { createDevControls } from './devControls.ts';
+import { createPushRouter } from './pushRoutes.ts';
 import { createStoreRouter } from './storeRoutes.ts';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(127\.0\.0\.1|localhost):\d+$/;
@@ -66,16 +69,19 @@ export async function startDevServer({
     weatherClient,
     weatherSourceName,
     purchaseVerifier: new FakePurchaseVerifier(store),
+    pushSender: new FakePushSender(),
   };
 
   async function runJobs() {
     await refreshWeather(dependencies);
+    await sendDueMessages(dependencies);
   }
 
   const app = express()
     .use(cors({ origin: LOOPBACK_ORIGIN_PATTERN }))
     .use(createDevControls({ clock, weatherServer, runJobs }))
     .use(createStoreRouter(store, dependencies))
+    .use(createPushRouter(dependencies))
     .use(createApp(dependencies))
     .use(createErrorHandler(logger));
   const api = await startHttpServer(app, { host, port }).catch(async (error: unknown) => {

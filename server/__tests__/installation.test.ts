@@ -33,7 +33,7 @@ test.each(['Mars/Olympus', '', 'constructor'])('the time zone "%s" is refused', 
 });
 
 test('a read creates no installation row', async () => {
-  for (const path of ['/watches', '/entitlement']) {
+  for (const path of ['/watches', '/watches/summary', '/entitlement', '/notifications']) {
     await client.get(path).expect(200);
   }
   expect((await server.pool.query('SELECT FROM installations')).rowCount).toBe(0);

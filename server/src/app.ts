@@ -15,6 +15,7 @@ import { createEntitlementRouter } from './routes/entitlement.ts';
 import { createHealthRouter } from './routes/health.ts';
 import { createInstallationRouter } from './routes/installation.ts';
 import { createNetworksRouter } from './routes/networks.ts';
+import { createNotificationsRouter } from './routes/notifications.ts';
 import { createPlannerRouter } from './routes/planner.ts';
 import { createReadingsRouter } from './routes/readings.ts';
 import { createWatchesRouter } from './routes/watches.ts';
@@ -55,6 +56,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(createInstallationRouter(dependencies));
   app.use(createEntitlementRouter(dependencies));
   app.use(createPlannerRouter(dependencies));
+  app.use(createNotificationsRouter(dependencies));
 
   app.use(() => {
     throw new HttpError(404, 'NOT_FOUND', 'No route has this method and path');

@@ -5,6 +5,7 @@ import { loadConfig, serverConfigSchema } from './config.ts';
 import { connectPool } from './db/pool.ts';
 import type { WorkerDependencies } from './jobs/worker.ts';
 import { createLogger } from './logger.ts';
+import { outboxPushSender } from './push/pushSender.ts';
 import { createWeatherClient } from './weather/weatherClient.ts';
 
 export async function createProductionDependencies(): Promise<
@@ -18,6 +19,7 @@ export async function createProductionDependencies(): Promise<
     pool: await connectPool(config.DATABASE_URL, logger),
     clock: systemClock,
     purchaseVerifier: unavailablePurchaseVerifier,
+    pushSender: outboxPushSender,
     weatherClient: createWeatherClient({ config, logger, clock: systemClock }),
     weatherSourceName: 'Open-Meteo.com',
   };

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAY_MS, HOUR_MS } from '@treadcast/common';
+import { DAY_MS, HOUR_MS, notificationListSchema } from '@treadcast/common';
 import { startDevServer } from '@treadcast/dev/server/devServer.ts';
 import { DRY_WEATHER } from '@treadcast/dev/weather/weatherSource.ts';
 import supertest from 'supertest';
@@ -39,6 +39,11 @@ export async function watchNetworks(client, networkIds) {
   for (const networkId of networkIds) {
     await client.put(`/watches/${networkId}`).send(ALL_ALERTS).expect(200);
   }
+}
+
+export async function getNotifications(client, after) {
+  const { body } = await client.get('/notifications').query({ after }).expect(200);
+  return notificationListSchema.parse(body).notifications;
 }
 
 /** Buys a month of Pro in the fake store, and returns the response of `POST /entitlement`. */

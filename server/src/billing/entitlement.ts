@@ -51,23 +51,27 @@ export async function redeemProof(
   });
 }
 
-/** Applies any renewal, lapse or refund. Without an answer from the store, the expiry is kept. */
+/** Applies any renewal, lapse or refund. Without an answer, keeps the expiry and returns false. */
 export async function verifyStoredProof(
   dependencies: BillingDependencies,
   installationHash: Buffer,
-): Promise<void> {
+): Promise<boolean> {
   const { pool, clock } = dependencies;
   const { proof } = await findPurchase(pool, installationHash);
   if (proof === null) {
-    return;
+    return true;
   }
   const storedProof = { installationHash, proof };
   const verification = await requestVerification(dependencies, proof);
-  if (verification?.status === 'valid') {
+  if (!verification || verification.status === 'unavailable') {
+    return false;
+  }
+  if (verification.status === 'valid') {
     await savePurchase(pool, storedProof, schedulePurchase(verification.expiresAtMs, clock.now()));
-  } else if (verification?.status === 'invalid') {
+  } else {
     await revokePurchase(pool, storedProof, clock.now());
   }
+  return true;
 }
 
 export async function getEntitlement(

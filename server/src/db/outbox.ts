@@ -1,5 +1,9 @@
+import type { PushMessage } from '@treadcast/common';
 import type pg from 'pg';
 import type { OutgoingMessage } from '../push/pushSender.ts';
+import type { Queryable } from './pool.ts';
+
+export type StoredMessage = PushMessage & Pick<OutgoingMessage, 'networkId'>;
 
 /**
  * An id counts microseconds. A sequence would restart below the ids that phones have stored when
@@ -30,4 +34,40 @@ export async function insertMessages(
      )`,
     [JSON.stringify(records)],
   );
+}
+
+/** Oldest first. Omits expired messages, and any that a later one on the same subject replaces. */
+export async function findMessagesAfter(
+  database: Queryable,
+  installationHash: Buffer,
+  afterId: number,
+  nowMs: number,
+): Promise<StoredMessage[]> {
+  const { rows } = await database.query<StoredMessage>({
+    name: 'find-messages-after',
+    text: `SELECT id::float8, type, title, body, url, network_id AS "networkId"
+           FROM (
+             SELECT DISTINCT ON (type, url) * FROM outbox_messages
+             WHERE installation_hash = $1 AND id > $2
+             ORDER BY type, url, id DESC
+           ) AS latest_messages
+           WHERE expires_at > $3
+           ORDER BY id`,
+    values: [installationHash, afterId, new Date(nowMs)],
+  });
+  return rows;
+}
+
+/** Marks the messages up to `lastId` for pruning. */
+export async function markMessagesDelivered(
+  database: Queryable,
+  installationHash: Buffer,
+  lastId: number,
+): Promise<void> {
+  await database.query({
+    name: 'mark-messages-delivered',
+    text: `UPDATE outbox_messages SET is_delivered = true
+           WHERE installation_hash = $1 AND id <= $2 AND NOT is_delivered`,
+    values: [installationHash, lastId],
+  });
 }

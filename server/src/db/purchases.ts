@@ -51,6 +51,18 @@ export async function revokePurchase(
   );
 }
 
+export async function postponeVerification(
+  database: Queryable,
+  installationHash: Buffer,
+  dueAtMs: number,
+): Promise<void> {
+  await database.query(
+    `UPDATE installations SET verification_due_at = $2
+     WHERE id_hash = $1 AND purchase_proof IS NOT NULL`,
+    [installationHash, new Date(dueAtMs)],
+  );
+}
+
 /** The installations whose proof is due for verification, longest overdue first. */
 export async function findHashesDueForVerification(
   database: Queryable,

@@ -1,4 +1,4 @@
-import { networkIdSchema, watchUpdateSchema } from '@treadcast/common';
+import { buildWidgetSnapshot, networkIdSchema, watchUpdateSchema } from '@treadcast/common';
 import { Router, type Request, type Response } from 'express';
 import { z } from 'zod';
 import type { AppDependencies } from '../app.ts';
@@ -23,6 +23,13 @@ export function createWatchesRouter({ pool, clock }: AppDependencies): Router {
     const nowMs = clock.now();
     const installation = await loadInstallation(pool, response.locals.installationHash, nowMs);
     response.json(await loadWatchList(pool, installation, nowMs));
+  });
+
+  router.get('/watches/summary', async (_request, response) => {
+    const nowMs = clock.now();
+    const installation = await loadInstallation(pool, response.locals.installationHash, nowMs);
+    const { watches } = await loadWatchList(pool, installation, nowMs);
+    response.json(buildWidgetSnapshot(watches, nowMs, installation?.clock ?? '12h'));
   });
 
   router.put('/watches/:networkId', async (request, response) => {

@@ -1,0 +1,42 @@
+import { buildCatalogNetwork, startTestServer } from './testServer.ts';
+
+const MAX_STEP_COUNT = 200;
+const RAIN_STEP_MM = 1;
+
+/** A test server with three PRIME networks, whose verdict is driven by the weather and the clock. */
+export async function startAlertScenario() {
+  const server = await startTestServer({
+    networks: ['bent-creek', 'dupont', 'pisgah'].map(id => buildCatalogNetwork({ id })),
+  });
+  const client = server.createClient();
+  await server.runJobs();
+
+  /** Returns the number of steps that it took to reach `expectedVerdict`. */
+  async function repeatUntil(expectedVerdict, runStep) {
+    for (let stepCount = 1; stepCount <= MAX_STEP_COUNT; stepCount++) {
+      await runStep(stepCount);
+      const { body } = await client.get('/networks/search').query({ q: 'Bent Creek' });
+      if (body.networks[0].conditions.verdict === expectedVerdict) {
+        return stepCount;
+      }
+    }
+    throw new Error(`The verdict is not ${expectedVerdict} after ${MAX_STEP_COUNT} steps`);
+  }
+
+  /** Increases the rain of the current hour. */
+  function addRainUntil(expectedVerdict) {
+    return repeatUntil(expectedVerdict, stepCount =>
+      client.post('/dev/rain').send({ precipMm: stepCount * RAIN_STEP_MM }),
+    );
+  }
+
+  /** Runs the jobs hour by hour, and returns the number of hours. */
+  function advanceUntil(expectedVerdict) {
+    return repeatUntil(expectedVerdict, () => {
+      server.advanceHours(1);
+      return server.runJobs();
+    });
+  }
+
+  return { ...server, addRainUntil, advanceUntil };
+}

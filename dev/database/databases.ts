@@ -11,6 +11,7 @@ const devConfigSchema = databaseConfigSchema.extend({
 });
 
 export interface DevDatabase {
+  name: string;
   url: string;
   pool: pg.Pool;
   /** Closes `pool` and deletes the database. */
@@ -41,6 +42,7 @@ export async function createDatabase(): Promise<DevDatabase> {
   await applyMigrations(pool);
 
   return {
+    name,
     url: url.href,
     pool,
     async drop() {

@@ -8,6 +8,7 @@ import { systemClock } from '@treadcast/common';
 import type { CatalogNetwork } from '@treadcast/server/src/catalog/catalogCsv.ts';
 import { upsertNetworks } from '@treadcast/server/src/db/networks.ts';
 import { createDatabase } from '../database/databases.ts';
+import { waitUntil } from '../waitUntil.ts';
 import { startFakeWeatherServer } from '../weather/fakeWeatherServer.ts';
 import { generateWeather } from '../weather/generateWeather.ts';
 import { startServerProcess, type ServerProcess } from './serverProcess.ts';
@@ -33,9 +34,20 @@ export async function createDeployment(networks: CatalogNetwork[]) {
   const weatherServer = await startFakeWeatherServer(systemClock, generateWeather);
   const servers: ServerProcess[] = [];
 
+  /** Replaces the wait for the schedule. A job does nothing while another one holds the lock. */
+  function queueRefreshJobsUntil(isDone: () => boolean | Promise<boolean>) {
+    return waitUntil(async () => {
+      await database.pool.query(
+        "SELECT graphile_worker.add_job('refresh_weather', max_attempts => 1, job_key => 'refresh')",
+      );
+      return isDone();
+    });
+  }
+
   return {
     database,
     weatherServer,
+    queueRefreshJobsUntil,
 
     async startServer(environment: NodeJS.ProcessEnv = {}) {
       const server = await startServerProcess(join(buildDirectory, 'index.js'), {
@@ -49,12 +61,13 @@ export async function createDeployment(networks: CatalogNetwork[]) {
       return server;
     },
 
-    /** Makes all stored weather due, and queues the refresh job as the schedule would. */
-    async queueRefresh() {
+    /** Makes all stored weather due, and resolves when a worker has begun to refresh it. */
+    async startRefresh() {
+      const requestCount = weatherServer.requests.length;
       await database.pool.query(
-        `UPDATE network_hours SET model_time = model_time - interval '3 hours';
-         SELECT graphile_worker.add_job('refresh_weather', max_attempts => 1)`,
+        "UPDATE network_hours SET model_time = model_time - '3h'::interval",
       );
+      await queueRefreshJobsUntil(() => weatherServer.requests.length > requestCount);
     },
 
     async remove() {

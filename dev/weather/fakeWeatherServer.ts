@@ -14,13 +14,15 @@ export interface FakeWeatherServer {
   /** Each request consumes the first entry. Null answers that request normally. */
   faults: (WeatherFault | null)[];
   requests: (ForecastQuery & { apiKey: string | undefined })[];
+  /** Ends the connections of the requests that got the `no-response` fault. */
+  closeHangingRequests(): void;
   stop(): Promise<void>;
 }
 
-function sendFault(response: Response, fault: WeatherFault): void {
+function sendFault(response: Response, fault: Exclude<WeatherFault, 'no-response'>): void {
   if (fault === 'truncated-json') {
     response.type('json').send('[{"latitude":35.5,"hourly":{"time":[17Internal error');
-  } else if (fault !== 'no-response') {
+  } else {
     response
       .status(fault.status)
       .set(fault.headers ?? {})
@@ -35,12 +37,19 @@ export async function startFakeWeatherServer(
 ): Promise<FakeWeatherServer> {
   const app = express().set('etag', false);
   const { port, stop } = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
+  const hangingResponses: Response[] = [];
   const server: FakeWeatherServer = {
     url: `http://127.0.0.1:${port}`,
     source,
     faults: [],
     requests: [],
-    stop,
+    closeHangingRequests() {
+      hangingResponses.splice(0).forEach(response => response.destroy());
+    },
+    stop() {
+      server.closeHangingRequests();
+      return stop();
+    },
   };
 
   app.get('/v1/forecast', (request, response) => {
@@ -51,7 +60,9 @@ export async function startFakeWeatherServer(
     }
     server.requests.push({ ...query.data, apiKey: request.get('X-Api-Key') });
     const fault = server.faults.shift();
-    if (fault) {
+    if (fault === 'no-response') {
+      hangingResponses.push(response);
+    } else if (fault) {
       sendFault(response, fault);
     } else {
       response.json(buildForecastBody(query.data, server.source, clock.now()));

@@ -1,34 +1,31 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { createApp } from './app.ts';
 import { runCommand } from './cli/runCommand.ts';
+import { assertMigrated } from './db/migrations.ts';
 import { startHttpServer } from './httpServer.ts';
+import { superviseWorkerThread } from './jobs/workerSupervisor.ts';
 import { createProductionDependencies } from './productionDependencies.ts';
 
-/** Runs the jobs in their own thread, so that a refresh never blocks a request. */
-function startWorkerThread() {
-  const thread = new Worker(new URL('./workerThread.js', import.meta.url));
-  return {
-    async stop() {
-      thread.postMessage('stop');
-      await once(thread, 'exit');
-    },
-  };
+const WORKER_SCRIPT_URL = new URL('./workerThread.js', import.meta.url);
+
+/** Keeps listening, because npm forwards a signal that its process group has received already. */
+function waitForStopSignal(): Promise<unknown> {
+  return new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 }
 
 await runCommand(async () => {
   const dependencies = await createProductionDependencies();
   const { config, logger, pool } = dependencies;
+  await assertMigrated(pool);
+
+  const role = config.SERVER_ROLE;
   const address = { host: config.HOST, port: config.PORT };
+  const api = role === 'worker' ? null : await startHttpServer(createApp(dependencies), address);
+  const worker = role === 'api' ? null : superviseWorkerThread(WORKER_SCRIPT_URL, logger);
+  const stopSignal = waitForStopSignal();
+  logger.info({ role, port: api?.port }, 'Server started');
 
-  const api =
-    config.SERVER_ROLE === 'worker'
-      ? null
-      : await startHttpServer(createApp(dependencies), address);
-  const worker = config.SERVER_ROLE === 'api' ? null : startWorkerThread();
-  logger.info({ role: config.SERVER_ROLE, port: api?.port }, 'Server started');
-
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await stopSignal;
+  logger.info('Server stopping');
   await Promise.all([api?.stop(), worker?.stop()]);
   await pool.end();
   logger.info('Server stopped');

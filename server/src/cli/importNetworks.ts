@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { readCatalog, SHIPPED_CATALOG_PATH } from '../catalog/catalogCsv.ts';
 import { databaseConfigSchema, loadConfig } from '../config.ts';
+import { assertMigrated } from '../db/migrations.ts';
 import { upsertNetworks } from '../db/networks.ts';
 import { connectPool } from '../db/pool.ts';
 import { runCommand } from './runCommand.ts';
@@ -12,6 +13,7 @@ await runCommand(async () => {
   }
   const networks = await readCatalog(positionals[0] ?? SHIPPED_CATALOG_PATH);
   const pool = await connectPool(loadConfig(databaseConfigSchema).DATABASE_URL);
+  await assertMigrated(pool);
   await upsertNetworks(pool, networks);
   await pool.end();
   console.log(`Imported ${networks.length} networks.`);

@@ -1,8 +1,6 @@
-import { latitudeSchema, longitudeSchema } from '@treadcast/common';
+import { latitudeSchema, longitudeSchema, radiusKmSchema } from '@treadcast/common';
 import { z } from 'zod';
 import { HttpError } from '../httpError.ts';
-
-const MAX_RADIUS_KM = 500;
 
 export const queryStringSchema = z.string({
   error: issue => (issue.input === undefined ? 'is required' : 'must be given once'),
@@ -16,7 +14,7 @@ const queryNumberSchema = queryStringSchema
 export const areaQuerySchema = z.object({
   lat: queryNumberSchema.pipe(latitudeSchema),
   lon: queryNumberSchema.pipe(longitudeSchema),
-  radius: queryNumberSchema.pipe(z.number().positive().max(MAX_RADIUS_KM)),
+  radius: queryNumberSchema.pipe(radiusKmSchema),
 });
 
 /** Validates a request's parameters, query or body, and throws a 400 that names each bad field. */

@@ -1,6 +1,11 @@
-import { WATCH_LIMITS, watchListSchema } from '@treadcast/common';
+import {
+  buildWidgetSnapshot,
+  getWidgetEntryAt,
+  WATCH_LIMITS,
+  watchListSchema,
+} from '@treadcast/common';
 import { upsertNetworks } from '../src/db/networks.ts';
-import { ALL_ALERTS } from './support/requestBodies.ts';
+import { ALL_ALERTS, buildSettings } from './support/requestBodies.ts';
 import {
   buildCatalogNetwork,
   purchasePro,
@@ -90,6 +95,17 @@ test('another installation cannot change or delete a watch', async () => {
   await otherClient.put('/watches/network-0').send({ ...ALL_ALERTS, readyAlert: false });
   await otherClient.delete('/watches/network-0').expect(204);
   expect((await getWatchList()).watches).toMatchObject([ALL_ALERTS]);
+});
+
+test("the summary is the widget snapshot in the installation's clock format", async () => {
+  await watchNetworks(client, ['network-0']);
+  await client.put('/installation').send(buildSettings({ clock: '24h' }));
+  const { watches } = await getWatchList();
+  const { body } = await client.get('/watches/summary').expect(200);
+  expect(getWidgetEntryAt(body, server.clock.now())).toMatchObject({
+    rows: buildWidgetSnapshot(watches, server.clock.now(), '24h').entries[0].rows,
+    summary: expect.stringContaining('12:00'),
+  });
 });
 
 describe('after Pro lapses with three watches', () => {

@@ -1,7 +1,8 @@
 import { buildCatalogNetwork, startTestServer } from './testServer.ts';
 
 const MAX_STEP_COUNT = 200;
-const RAIN_STEP_MM = 1;
+const RAIN_STEP_MM = 2;
+const CLOCK_STEP_HOURS = 2;
 
 /** A test server with three PRIME networks, whose verdict is driven by the weather and the clock. */
 export async function startAlertScenario() {
@@ -30,12 +31,13 @@ export async function startAlertScenario() {
     );
   }
 
-  /** Runs the jobs hour by hour, and returns the number of hours. */
-  function advanceUntil(expectedVerdict) {
-    return repeatUntil(expectedVerdict, () => {
-      server.advanceHours(1);
+  /** Advances the clock and runs the jobs. Returns the number of hours. */
+  async function advanceUntil(expectedVerdict) {
+    const stepCount = await repeatUntil(expectedVerdict, () => {
+      server.advanceHours(CLOCK_STEP_HOURS);
       return server.runJobs();
     });
+    return stepCount * CLOCK_STEP_HOURS;
   }
 
   return { ...server, addRainUntil, advanceUntil };

@@ -5,6 +5,7 @@ module.exports = {
   ignorePatterns: ['dist/', 'mobile/android/', 'mobile/ios/', 'mobile/vendor/'],
   rules: { 'no-void': ['error', { allowAsStatement: true }] },
   overrides: [
+    { files: ['*.js'], parserOptions: { requireConfigFile: false } },
     {
       files: ['*.ts', '*.tsx'],
       extends: ['plugin:@typescript-eslint/recommended'],

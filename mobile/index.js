@@ -1,9 +1,7 @@
-/**
- * @format
- */
+// uuid needs this polyfill for `crypto.getRandomValues`.
+import 'react-native-get-random-values';
+import { registerApp } from './src/registerApp';
+import { readAppConfig } from './src/services/appConfig';
+import { createDeviceServices } from './src/services/deviceServices';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createDeviceServices(readAppConfig()));

@@ -1,0 +1,1 @@
+import '@treadcast/dev/app/phoneEntry';

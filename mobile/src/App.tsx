@@ -1,0 +1,30 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { HydrationGate } from './components/app/HydrationGate';
+import { SystemAppearance } from './components/app/SystemAppearance';
+import { Toast } from './components/common/Toast';
+import { createQueryClient } from './lib/queryClient';
+import { RootNavigator } from './navigation/RootNavigator';
+import { ServicesContext } from './services/ServicesContext';
+import type { Services } from './services/types';
+
+export function App({ services }: { services: Services }) {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <HydrationGate>
+              <SystemAppearance />
+              <RootNavigator />
+              <Toast />
+            </HydrationGate>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

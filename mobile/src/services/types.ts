@@ -1,0 +1,29 @@
+import type { Clock } from '@treadcast/common';
+import type { AxiosInstance } from 'axios';
+import type { ComponentType } from 'react';
+import type { LocationService } from './location/types';
+import type { NetworkMapProps } from './map/types';
+
+export interface CrashReporter {
+  recordError(error: Error): void;
+}
+
+export interface LocaleService {
+  /** An ISO 3166-1 code, such as `US`. */
+  getCountry(): string;
+  getTimeZone(): string;
+  uses24HourClock(): boolean;
+}
+
+/** Everything outside the app. Each entry point constructs these and passes them to `App`. */
+export interface Services {
+  /** Has the API's address as its `baseURL`. Only `callApi` uses it. */
+  http: AxiosInstance;
+  clock: Clock;
+  crashReporter: CrashReporter;
+  locale: LocaleService;
+  location: LocationService;
+  /** Null in a build without a Google Maps key. */
+  NetworkMap: ComponentType<NetworkMapProps> | null;
+  supportEmail: string | null;
+}

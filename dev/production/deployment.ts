@@ -34,20 +34,9 @@ export async function createDeployment(networks: CatalogNetwork[]) {
   const weatherServer = await startFakeWeatherServer(systemClock, generateWeather);
   const servers: ServerProcess[] = [];
 
-  /** Replaces the wait for the schedule. A job does nothing while another one holds the lock. */
-  function queueRefreshJobsUntil(isDone: () => boolean | Promise<boolean>) {
-    return waitUntil(async () => {
-      await database.pool.query(
-        "SELECT graphile_worker.add_job('refresh_weather', max_attempts => 1, job_key => 'refresh')",
-      );
-      return isDone();
-    });
-  }
-
   return {
     database,
     weatherServer,
-    queueRefreshJobsUntil,
 
     async startServer(environment: NodeJS.ProcessEnv = {}) {
       const server = await startServerProcess(join(buildDirectory, 'index.js'), {
@@ -61,13 +50,19 @@ export async function createDeployment(networks: CatalogNetwork[]) {
       return server;
     },
 
-    /** Makes all stored weather due, and resolves when a worker has begun to refresh it. */
-    async startRefresh() {
-      const requestCount = weatherServer.requests.length;
-      await database.pool.query(
-        "UPDATE network_hours SET model_time = model_time - '3h'::interval",
-      );
-      await queueRefreshJobsUntil(() => weatherServer.requests.length > requestCount);
+    /** Makes all stored weather due for a refresh. */
+    async expireWeather() {
+      await database.pool.query("UPDATE network_hours SET model_time = now() - interval '3 hours'");
+    },
+
+    /** Replaces the wait for the schedule. A job does nothing while another one holds the lock. */
+    async queueRefreshJobsUntil(isDone: () => boolean | Promise<boolean>) {
+      await waitUntil(async () => {
+        await database.pool.query(
+          "SELECT graphile_worker.add_job('refresh_weather', max_attempts => 1, job_key => 'dev')",
+        );
+        return isDone();
+      });
     },
 
     async remove() {

@@ -43,7 +43,14 @@ export async function startServerProcess(scriptPath: string, environment: NodeJS
 
   try {
     const { port } = await waitForLog(record => record.msg === 'Server started');
-    return { url: `http://127.0.0.1:${port}`, pid: child.pid!, logRecords, waitForLog, stop };
+    return {
+      url: `http://127.0.0.1:${port}`,
+      pid: child.pid!,
+      hasLogged: (message: string) => logRecords.some(record => record.msg === message),
+      clearLog: () => logRecords.splice(0),
+      waitForLog,
+      stop,
+    };
   } catch (error) {
     await stop('SIGKILL');
     throw error;

@@ -38,7 +38,8 @@ test('health is a 503 while the database refuses connections', async () => {
 test('a refresh that ends during an outage is repeated after it', async () => {
   const { weatherServer } = deployment;
   weatherServer.faults = ['no-response'];
-  await deployment.startRefresh();
+  await deployment.expireWeather();
+  await deployment.queueRefreshJobsUntil(() => weatherServer.faults.length === 0);
 
   await startOutage();
   weatherServer.closeHangingRequests();

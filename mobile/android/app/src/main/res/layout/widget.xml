@@ -30,7 +30,7 @@
         android:paddingStart="@dimen/widget_horizontal_padding"
         android:paddingEnd="@dimen/widget_horizontal_padding"
         android:text="@string/widget_empty_message"
-        android:textColor="@color/text_secondary"
+        android:textColor="@color/muted"
         android:textSize="14sp" />
 
     <LinearLayout

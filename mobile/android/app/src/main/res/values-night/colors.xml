@@ -2,7 +2,7 @@
 <resources>
     <color name="background">#101214</color>
     <color name="surface">#1A1F23</color>
-    <color name="text">#F3F4F6</color>
-    <color name="text_secondary">#AEB6BF</color>
+    <color name="foreground">#F9FAFB</color>
+    <color name="muted">#B4BBC4</color>
     <color name="accent">#40E0D0</color>
 </resources>

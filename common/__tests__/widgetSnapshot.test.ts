@@ -89,21 +89,28 @@ describe('rows', () => {
     expect(getEntry(watches, midnightMs).rows[0].modelTimeLabel).toBe('Model time Thu 8:40 AM');
   });
 
-  test('after the last score there is no verdict, and the model time has its date', () => {
+  test('after 72 hours there is no verdict, and the model time has its date', () => {
     const watch = {
       ...createWatch('Fruita'),
       reading: createReading(modelTime, Array(241).fill(90)),
     };
     expect(getEntry([watch], nowMs + 30 * DAY_MS).rows[0]).toMatchObject({
       verdict: null,
-      verdictLabel: 'NO ESTIMATE',
+      verdictLabel: 'OUT OF DATE',
       modelTimeLabel: 'Model time Thu, Jan 7, 8:40 AM',
     });
   });
 
-  test('an hour without a score has no verdict', () => {
+  test.each([
+    ['conditions', createWatch('Fruita', { forecastScores: [90] })],
+    ['a reading', { ...createWatch('Fruita'), reading: createReading(modelTime, [90]) }],
+  ])('a row is out of date after the last score of %s', (_, watch) => {
+    expect(getEntry([watch], startMs + HOUR_MS).rows[0].verdictLabel).toBe('OUT OF DATE');
+  });
+
+  test('an hour without a score has no estimate', () => {
     const watches = [createWatch('Fruita', { forecastScores: [90, null, 90] })];
-    expect(getEntry(watches, startMs + HOUR_MS).rows[0].verdict).toBeNull();
+    expect(getEntry(watches, startMs + HOUR_MS).rows[0].verdictLabel).toBe('NO ESTIMATE');
   });
 
   test('a watch without data is listed', () => {

@@ -53,6 +53,8 @@ interface WatchForecast {
   network: WidgetWatch['network'];
   modelTime: LocalTime | null;
   nextRideableTime: LocalTime | null;
+  /** The end of the last hour that has a score. */
+  expiryTimeMs: number;
   getScore(timeMs: number): number | null;
 }
 
@@ -67,6 +69,7 @@ interface WatchStatus {
 function selectForecast(
   { network, conditions, reading }: WidgetWatch,
   nowMs: number,
+  endMs: number,
 ): WatchForecast {
   const conditionsModelTimeMs = conditions ? Date.parse(conditions.modelTime) : -Infinity;
   if (reading?.modelTime && Date.parse(reading.modelTime) >= conditionsModelTimeMs) {
@@ -76,14 +79,26 @@ function selectForecast(
       network,
       modelTime,
       nextRideableTime: findNextRideableTime(hourlyPoints, nowMs),
+      expiryTimeMs: Math.min(endMs, Math.max(...scoresByHour.keys()) + HOUR_MS),
       getScore: timeMs => scoresByHour.get(floorToHour(timeMs)) ?? null,
     };
   }
+  if (!conditions) {
+    return {
+      network,
+      modelTime: null,
+      nextRideableTime: null,
+      expiryTimeMs: endMs,
+      getScore: () => null,
+    };
+  }
+  const { modelTime, nextRideableTime, forecastStartTime, forecastScores } = conditions;
   return {
     network,
-    modelTime: conditions?.modelTime ?? null,
-    nextRideableTime: conditions?.nextRideableTime ?? null,
-    getScore: timeMs => conditions && getScoreAt(conditions, timeMs),
+    modelTime,
+    nextRideableTime,
+    expiryTimeMs: Math.min(endMs, Date.parse(forecastStartTime) + forecastScores.length * HOUR_MS),
+    getScore: timeMs => getScoreAt(conditions, timeMs),
   };
 }
 
@@ -104,11 +119,13 @@ function listEntryTimes(forecasts: WatchForecast[], nowMs: number, endMs: number
 }
 
 function getWatchStatus(
-  { network, modelTime, nextRideableTime }: WatchForecast,
-  score: number | null,
+  { network, modelTime, nextRideableTime, expiryTimeMs, getScore }: WatchForecast,
   timeMs: number,
   clock: ClockFormat,
 ): WatchStatus {
+  const isExpired = timeMs >= expiryTimeMs;
+  const score = isExpired ? null : getScore(timeMs);
+  const noVerdictLabel = isExpired ? 'OUT OF DATE' : 'NO ESTIMATE';
   const verdict = score === null ? null : getVerdict(score);
   const isRideableLater =
     score !== null &&
@@ -118,7 +135,7 @@ function getWatchStatus(
   return {
     network,
     verdict,
-    verdictLabel: verdict ? VERDICT_LABELS[verdict] : 'NO ESTIMATE',
+    verdictLabel: verdict ? VERDICT_LABELS[verdict] : noVerdictLabel,
     modelTimeText: modelTime && formatModelTime(modelTime, timeMs, clock),
     rideableTimeText: isRideableLater
       ? formatDayTime(nextRideableTime, toLocalTime(timeMs, nextRideableTime), clock)
@@ -166,19 +183,17 @@ export function buildWidgetSnapshot(
   nowMs: number,
   clock: ClockFormat,
 ): WidgetSnapshot {
+  const endMs = floorToHour(nowMs) + CONDITIONS_FORECAST_HOURS * HOUR_MS;
   const forecasts = [
     ...watches.filter(({ muted }) => !muted),
     ...watches.filter(({ muted }) => muted),
   ]
     .slice(0, MAX_SUMMARY_NETWORK_COUNT)
-    .map(watch => selectForecast(watch, nowMs));
-  const endMs = floorToHour(nowMs) + CONDITIONS_FORECAST_HOURS * HOUR_MS;
+    .map(watch => selectForecast(watch, nowMs, endMs));
 
   const entries: WidgetEntry[] = [];
   for (const timeMs of listEntryTimes(forecasts, nowMs, endMs)) {
-    const statuses = forecasts.map(forecast =>
-      getWatchStatus(forecast, timeMs < endMs ? forecast.getScore(timeMs) : null, timeMs, clock),
-    );
+    const statuses = forecasts.map(forecast => getWatchStatus(forecast, timeMs, clock));
     const summary = formatSummary(statuses, watches.length);
     // `summary` contains every value of the rows, so an equal summary means an equal entry.
     if (summary !== entries[entries.length - 1]?.summary) {

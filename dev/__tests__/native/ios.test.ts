@@ -22,9 +22,16 @@ function listPhasePaths(targetName, phaseType) {
   );
 }
 
+/** The parser marks an unexpected token with ERROR, and inserts an empty node for a missing one. */
+function listSyntaxErrors(node) {
+  return node.kind() === 'ERROR' || node.text() === ''
+    ? [`line ${node.range().start.line + 1}: ${node.kind()}`]
+    : node.children().flatMap(listSyntaxErrors);
+}
+
 test.each(listNativeFiles(/\.swift$/))('%s has no syntax error', path => {
   const root = parseSource('swift', readMobileFile(path)).root();
-  expect(root.findAll({ rule: { kind: 'ERROR' } }).map(node => node.text())).toEqual([]);
+  expect(listSyntaxErrors(root)).toEqual([]);
 });
 
 test.each(listNativeFiles(/\.(plist|entitlements|xcprivacy)$/))('%s parses', path => {

@@ -29,20 +29,20 @@ export const HOUR_COLUMNS: Record<HourField, string> = {
 };
 export const HOUR_FIELDS = Object.keys(HOUR_COLUMNS) as HourField[];
 
-/** SQL for the array subscript of the hour that contains the timestamp `timeParameter`, such as `$1`. */
-export function buildHourSubscriptSql(timeParameter: string): string {
-  return `floor(date_part('epoch', ${timeParameter}::timestamptz - start_time) / 3600)::int + 1`;
+/** SQL for the array subscript of the hour that contains the timestamp `timeSql`, such as `$1`. */
+export function buildHourSubscriptSql(timeSql: string): string {
+  return `floor(date_part('epoch', ${timeSql}::timestamptz - start_time) / 3600)::int + 1`;
 }
 
 /**
- * SQL that selects `fields` from the hour of `startParameter` to that of `endParameter`, as far as
+ * SQL that selects `fields` from the hour of `startSql` to that of `endSql`, as far as
  * they are stored. JSON, because pg parses it several times faster than an array literal.
  */
 export function buildHourSlicesSql(
   fields: readonly HourField[],
-  startParameter: string,
-  endParameter: string,
+  startSql: string,
+  endSql: string,
 ): string {
-  const slice = `[${buildHourSubscriptSql(startParameter)} : ${buildHourSubscriptSql(endParameter)}]`;
+  const slice = `[${buildHourSubscriptSql(startSql)} : ${buildHourSubscriptSql(endSql)}]`;
   return fields.map(field => `to_json(${HOUR_COLUMNS[field]}${slice}) AS "${field}"`).join(', ');
 }

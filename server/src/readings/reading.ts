@@ -73,8 +73,8 @@ function buildInputs(hours: StoredHours | null, options: ReadingOptions): Inputs
     rain72hMm: sumPrecipitation(precipMm, index, 72),
     rain7dMm: sumPrecipitation(precipMm, index, 7 * 24),
     tempC: hours?.tempC[index] ?? null,
-    humidityPct: hours?.humidityPct[index] ?? null,
-    solarWm2: hours?.solarWm2[index] ?? null,
+    humidityPct: hours?.currentHumidityPct ?? null,
+    solarWm2: hours?.currentSolarWm2 ?? null,
     windKph: hours?.windKph[index] ?? null,
     sources: [options.weatherSourceName],
   };

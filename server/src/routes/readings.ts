@@ -1,9 +1,8 @@
 import { hash } from 'node:crypto';
-import { floorToHour, getTierRange, networkIdSchema } from '@treadcast/common';
+import { floorToHour, networkIdSchema } from '@treadcast/common';
 import { Router } from 'express';
 import { z } from 'zod';
 import type { AppDependencies } from '../app.ts';
-import { getTier } from '../db/installations.ts';
 import { findReadingRow } from '../db/readings.ts';
 import { HttpError } from '../httpError.ts';
 import { buildReading } from '../readings/reading.ts';
@@ -26,14 +25,13 @@ export function createReadingsRouter({ pool, clock, weatherSourceName }: AppDepe
     const { id } = parseInput(paramsSchema, request.params);
     const { from, to } = parseInput(rangeQuerySchema, request.query);
     const nowMs = clock.now();
-    const tier = await getTier(pool, response.locals.installationHash, nowMs);
-    const row = await findReadingRow(pool, id, getTierRange(tier, nowMs));
+    const row = await findReadingRow(pool, response.locals.installationHash, id, nowMs);
     if (!row) {
       throw new HttpError(404, 'NETWORK_NOT_FOUND', 'id: no network has this id');
     }
 
     // Express's own ETag hashes the body, which differs on every request by `fetchedAt`.
-    const version = [row.network, row.hours?.revision, tier, floorToHour(nowMs)];
+    const version = [row.network, row.hours?.revision, row.tier, floorToHour(nowMs)];
     response.set('ETag', `W/"${hash('sha1', JSON.stringify(version), 'base64url')}"`);
     if (request.fresh) {
       response.status(304).end();

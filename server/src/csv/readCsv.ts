@@ -12,8 +12,8 @@ const MAX_QUOTED_CELL_LENGTH = 60;
 /** A cell that holds a number with a decimal point or a decimal comma, and no digit grouping. */
 export const decimalSchema = z
   .string()
-  .regex(/^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i, 'expected a number such as 12.5 or 12,5')
-  .transform(cell => Number(cell.replace(',', '.')))
+  .regex(/^[+−-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i, 'expected a number such as 12.5 or 12,5')
+  .transform(cell => Number(cell.replace(',', '.').replace('−', '-')))
   .pipe(z.number());
 
 /** Unlike `.optional()`, this keeps the column itself required. */

@@ -7,8 +7,9 @@ import { INSTALLATION_SQL, type Installation } from '@treadcast/server/src/db/in
 import { runInTransaction, type Queryable } from '@treadcast/server/src/db/pool.ts';
 import { HttpError } from '@treadcast/server/src/httpError.ts';
 import type { SenderDependencies } from '@treadcast/server/src/jobs/sendInBatches.ts';
+import { DayPlanner } from '@treadcast/server/src/planner/DayPlanner.ts';
 import { getRoundupDate } from '@treadcast/server/src/planner/roundupDates.ts';
-import { createRoundupLoader } from '@treadcast/server/src/planner/roundupPlan.ts';
+import { loadRoundupRows } from '@treadcast/server/src/planner/roundupRows.ts';
 import type { MessageContent } from '@treadcast/server/src/push/pushSender.ts';
 import { parseInput } from '@treadcast/server/src/routes/requestInput.ts';
 import { formatZonedTime } from '@treadcast/server/src/time/zonedTime.ts';
@@ -34,8 +35,9 @@ async function buildFakeMessage(
 ): Promise<MessageContent> {
   if (body.type === 'roundup') {
     const localNow = formatZonedTime(nowMs, installation.timeZone);
-    const loadRoundup = createRoundupLoader(getRoundupDate(localNow), nowMs);
-    const { networks } = await loadRoundup(database, installation);
+    const date = getRoundupDate(localNow);
+    const rows = await loadRoundupRows(database, installation, nowMs);
+    const { networks } = await new DayPlanner().rankNetworks(database, rows, date, nowMs);
     return buildRoundupMessage(networks, localNow, installation.clock);
   }
   const outlook = (await loadOutlooks(database, [body.networkId], nowMs)).get(body.networkId);

@@ -38,16 +38,15 @@ test.each([
   expect(getDayMeanScore(hours)).toBe(expectedScore);
 });
 
-test('the ranking is by verdict, window length, mean score and distance', () => {
+test('the ranking is by verdict, window length and mean score', () => {
   const rankedKeys = [
-    { windowVerdict: 'PRIME', windowHourCount: 2, meanScore: 80, distanceKm: 9 },
-    { windowVerdict: 'RIDEABLE', windowHourCount: 9, meanScore: 60, distanceKm: 8 },
-    { windowVerdict: 'RIDEABLE', windowHourCount: 8, meanScore: 75, distanceKm: 7 },
-    { windowVerdict: 'RIDEABLE', windowHourCount: 8, meanScore: 70, distanceKm: 5 },
-    { windowVerdict: 'RIDEABLE', windowHourCount: 8, meanScore: 70, distanceKm: 6 },
-    { windowVerdict: null, windowHourCount: 0, meanScore: 90, distanceKm: 3 },
-    { windowVerdict: null, windowHourCount: 0, meanScore: 0, distanceKm: 2 },
-    { windowVerdict: null, windowHourCount: 0, meanScore: null, distanceKm: 1 },
+    { bestWindow: { verdict: 'PRIME' }, windowHourCount: 2, meanScore: 80 },
+    { bestWindow: { verdict: 'RIDEABLE' }, windowHourCount: 9, meanScore: 60 },
+    { bestWindow: { verdict: 'RIDEABLE' }, windowHourCount: 8, meanScore: 75 },
+    { bestWindow: { verdict: 'RIDEABLE' }, windowHourCount: 8, meanScore: 70 },
+    { bestWindow: null, windowHourCount: 0, meanScore: 90 },
+    { bestWindow: null, windowHourCount: 0, meanScore: 0 },
+    { bestWindow: null, windowHourCount: 0, meanScore: null },
   ];
   expect(rankedKeys.toReversed().sort(compareRankingKeys)).toEqual(rankedKeys);
 });

@@ -58,6 +58,11 @@ test('the networks in the radius are ranked best first', async () => {
   expect(networks.map(({ id }) => id)).toEqual(['dry', 'shower', 'storm', 'no-weather']);
 });
 
+test('networks with equal days are ranked by distance', async () => {
+  const { networks } = await getPlan({ lat: 35.56, date: '2027-01-08' });
+  expect(networks.map(({ id }) => id)).toEqual(['shower', 'dry', 'storm', 'no-weather']);
+});
+
 test.each([
   ['dry', ASHEVILLE, '08:00:00-05:00', '18:00:00-05:00'],
   ['oahu', OAHU, '07:00:00-10:00', '18:00:00-10:00'],
@@ -85,9 +90,10 @@ test('a network with no weather has neither a verdict nor a window', async () =>
   expect(network).toMatchObject({ bestWindow: null, dayVerdict: null });
 });
 
-test("today's window starts at the current hour", async () => {
+test.each([12, 13])("at %i:00, today's window starts at the current hour", async hour => {
+  server.advanceHours(hour - 12);
   const { bestWindow } = await getPlannedNetwork('dry', { date: '2027-01-07' });
-  expect(bestWindow.startTime).toBe('2027-01-07T12:00:00-05:00');
+  expect(bestWindow.startTime).toBe(`2027-01-07T${hour}:00:00-05:00`);
 });
 
 test('in the evening, today is still the local date and has no window', async () => {

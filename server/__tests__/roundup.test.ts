@@ -58,6 +58,13 @@ describe('GET /roundup', () => {
     ]);
   });
 
+  test('follows a refresh of the forecast', async () => {
+    await server.runJobs();
+    await getRoundup();
+    await client.post('/dev/weather').send({ values: { precipMm: 2 } });
+    expect((await getRoundup()).networks[0].bestWindow).toBeNull();
+  });
+
   test('lists a network once if it is both watched and nearby', async () => {
     await watchNetworks(client, ['nearby']);
     expect((await getRoundup()).networks).toHaveLength(2);

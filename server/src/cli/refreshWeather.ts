@@ -1,3 +1,4 @@
+import { assertMigrated } from '../db/migrations.ts';
 import { refreshWeather } from '../jobs/refreshWeather.ts';
 import { sendDueMessages } from '../jobs/sendDueMessages.ts';
 import { createProductionDependencies } from '../productionDependencies.ts';
@@ -5,6 +6,7 @@ import { runCommand } from './runCommand.ts';
 
 await runCommand(async () => {
   const dependencies = await createProductionDependencies();
+  await assertMigrated(dependencies.pool);
   const { failedCount } = await refreshWeather(dependencies, {
     onProgress: ({ refreshedCount, totalCount }) =>
       console.log(`Refreshed ${refreshedCount} of ${totalCount} networks`),

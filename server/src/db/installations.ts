@@ -20,20 +20,6 @@ export const INSTALLATION_SQL = `
   ) AS "enabledAlerts",
   roundup_enabled AS "roundupEnabled", roundup_area AS "roundupArea"`;
 
-/** An unknown installation is on the free tier. */
-export async function getTier(
-  database: Queryable,
-  installationHash: Buffer,
-  nowMs: number,
-): Promise<Tier> {
-  const { rowCount } = await database.query({
-    name: 'get-tier',
-    text: 'SELECT FROM installations WHERE id_hash = $1 AND pro_expires_at > $2',
-    values: [installationHash, new Date(nowMs)],
-  });
-  return rowCount ? 'pro' : 'free';
-}
-
 /** Reads the installation that made a request, and updates its `last_seen_at` once a day. */
 export async function loadInstallation(
   database: Queryable,

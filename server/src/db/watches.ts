@@ -43,7 +43,7 @@ export async function findWatchedNetworkIds(
 ): Promise<string[]> {
   const { rows } = await database.query<{ id: string }>({
     name: 'find-watched-network-ids',
-    text: 'SELECT network_id AS id FROM watches WHERE installation_hash = $1 ORDER BY created_at',
+    text: 'SELECT network_id AS id FROM watches WHERE installation_hash = $1',
     values: [installationHash],
   });
   return rows.map(row => row.id);

@@ -2,8 +2,9 @@ import type { PlannedNetwork } from '@treadcast/common';
 import { isWeatherCurrent } from '../alerts/alertRules.ts';
 import { buildRoundupMessage } from '../alerts/roundupMessage.ts';
 import { findRoundupTimeZones, lockRoundupRecipients, saveRoundupDate } from '../db/recipients.ts';
+import { DayPlanner } from '../planner/DayPlanner.ts';
 import { getRoundupDate, isRoundupDue } from '../planner/roundupDates.ts';
-import { createRoundupLoader } from '../planner/roundupPlan.ts';
+import { loadRoundupRows } from '../planner/roundupRows.ts';
 import type { OutgoingMessage } from '../push/pushSender.ts';
 import { formatZonedTime } from '../time/zonedTime.ts';
 import { sendInBatches, type SenderDependencies } from './sendInBatches.ts';
@@ -23,7 +24,7 @@ async function sendZoneRoundups(
     return 0;
   }
   const date = getRoundupDate(localNow);
-  const loadRoundup = createRoundupLoader(date, nowMs);
+  const planner = new DayPlanner();
 
   return sendInBatches(dependencies, {
     signal,
@@ -32,7 +33,8 @@ async function sendZoneRoundups(
     async claimMessages(transaction, recipients) {
       const messages: OutgoingMessage[] = [];
       for (const installation of recipients) {
-        const roundup = await loadRoundup(transaction, installation);
+        const rows = await loadRoundupRows(transaction, installation, nowMs);
+        const roundup = await planner.rankNetworks(transaction, rows, date, nowMs);
         const networks = roundup.networks.filter(network => hasCurrentWeather(network, nowMs));
         // With nothing to report, the roundup stays due and a later run tries again.
         if (networks.length > 0) {

@@ -3,6 +3,7 @@ import { waitUntil } from '@treadcast/dev/waitUntil.ts';
 import { createLogger } from '../src/logger.ts';
 import { hashInstallId } from '../src/middleware/authenticate.ts';
 import { startTestServer } from './support/testServer.ts';
+import { sendRequest, VALID_REQUESTS } from './support/validRequests.ts';
 
 const INSTALL_ID = randomUUID();
 const PRIVATE_VALUES = [
@@ -12,14 +13,16 @@ const PRIVATE_VALUES = [
   '35.4321',
   '82.6789',
   'asheville',
+  'push-token',
+  'purchase-proof',
 ];
-const PATHS = [
-  '/networks?lat=35.4321&lon=-82.6789&radius=25',
-  '/networks?lat=35.4321&lon=-82.6789x',
-  '/networks/search?q=asheville',
-  '/networks/bent-creek/reading',
-  '/networks/bent-creek%zz/reading',
-  '/unknown/bent-creek?q=asheville',
+const READING_REQUEST = { route: 'GET /networks/bent-creek/reading' };
+const REQUESTS = [
+  ...VALID_REQUESTS,
+  { route: 'GET /networks', query: { lat: 35.4321, lon: '-82.6789x' } },
+  { route: 'GET /networks/bent-creek%zz/reading' },
+  { route: 'GET /unknown/bent-creek', query: { q: 'asheville' } },
+  { route: 'POST /entitlement', body: '{"proof": purchase-proof}' },
 ];
 
 let server;
@@ -31,10 +34,10 @@ beforeEach(async () => {
 });
 afterEach(() => server.stop());
 
-async function sendRequests(paths) {
+async function sendRequests(requests) {
   const client = server.createClient(INSTALL_ID);
-  const responses = await Promise.all(paths.map(path => client.get(path)));
-  await waitUntil(() => listRequestRecords().length === paths.length);
+  const responses = await Promise.all(requests.map(request => sendRequest(client, request)));
+  await waitUntil(() => listRequestRecords().length === requests.length);
   return responses;
 }
 
@@ -47,14 +50,14 @@ function listLoggedPrivateValues() {
 }
 
 test('a request is logged with its route template and status', async () => {
-  await sendRequests(['/networks/bent-creek/reading']);
+  await sendRequests([READING_REQUEST]);
   expect(listRequestRecords()).toMatchObject([
     { method: 'GET', route: '/networks/:id/reading', status: 200 },
   ]);
 });
 
 test('the log holds no id, coordinates or search text', async () => {
-  await sendRequests(PATHS);
+  await sendRequests(REQUESTS);
   expect(listLoggedPrivateValues()).toEqual([]);
 });
 
@@ -62,13 +65,13 @@ describe('when a query fails', () => {
   beforeEach(() => server.pool.query('ALTER TABLE networks RENAME TO renamed_networks'));
 
   test('the log holds the cause, and no id, coordinates or search text', async () => {
-    await sendRequests(PATHS);
+    await sendRequests(REQUESTS);
     expect(logLines.join()).toContain('42P01');
     expect(listLoggedPrivateValues()).toEqual([]);
   });
 
   test('the response omits the cause', async () => {
-    const [response] = await sendRequests(['/networks/bent-creek/reading']);
+    const [response] = await sendRequests([READING_REQUEST]);
     expect(response.status).toBe(500);
     expect(response.text).not.toContain('networks');
   });

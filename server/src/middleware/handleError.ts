@@ -3,8 +3,14 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { HttpError } from '../httpError.ts';
 
+/** The header at fault, by the `type` of the body parser's error. */
+const HEADERS_BY_ERROR_TYPE: Record<string, string> = {
+  'charset.unsupported': 'Content-Type',
+  'encoding.unsupported': 'Content-Encoding',
+};
+
 /** Express and its body parser mark a request that they reject with a 4xx `status`. */
-function hasClientErrorStatus(error: unknown): error is Error & { status: number } {
+function hasClientErrorStatus(error: unknown): error is Error & { status: number; type?: string } {
   return error instanceof Error && 'status' in error && Number(error.status) < 500;
 }
 
@@ -16,7 +22,8 @@ function toHttpError(error: unknown): HttpError {
     return new HttpError(400, 'INVALID_REQUEST', 'path: has malformed percent-encoding');
   }
   if (hasClientErrorStatus(error)) {
-    return new HttpError(error.status, 'INVALID_REQUEST', `body: ${error.message}`);
+    const inputName = HEADERS_BY_ERROR_TYPE[error.type ?? ''] ?? 'body';
+    return new HttpError(error.status, 'INVALID_REQUEST', `${inputName}: ${error.message}`);
   }
   return new HttpError(500, 'INTERNAL_ERROR', 'The server could not complete the request');
 }

@@ -19,6 +19,14 @@ export const areaQuerySchema = z.object({
 
 /** Validates a request's parameters, query or body, and throws a 400 that names each bad field. */
 export function parseInput<T>(schema: z.ZodType<T>, input: unknown): T {
+  // Express leaves the body undefined unless the request has one of type JSON.
+  if (input === undefined) {
+    throw new HttpError(
+      400,
+      'INVALID_REQUEST',
+      'body: is required, with Content-Type application/json',
+    );
+  }
   const result = schema.safeParse(input);
   if (!result.success) {
     const messages = result.error.issues.map(

@@ -30,8 +30,8 @@ export async function runAdminStatement(statement: string): Promise<void> {
   }
 }
 
-/** Creates a migrated database with a unique name on the server at DATABASE_URL. */
-export async function createDatabase(): Promise<DevDatabase> {
+/** Creates a database with a unique name on the server at DATABASE_URL. */
+export async function createEmptyDatabase(): Promise<DevDatabase> {
   const name = `treadcast_temporary_${randomUUID().slice(0, 8)}`;
   const identifier = pg.escapeIdentifier(name);
   await runAdminStatement(`CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`);
@@ -39,7 +39,6 @@ export async function createDatabase(): Promise<DevDatabase> {
   const url = new URL(loadConfig(devConfigSchema).DATABASE_URL);
   url.pathname = name;
   const pool = await connectPool(url.href);
-  await applyMigrations(pool);
 
   return {
     name,
@@ -50,4 +49,11 @@ export async function createDatabase(): Promise<DevDatabase> {
       await runAdminStatement(`DROP DATABASE ${identifier} WITH (FORCE)`);
     },
   };
+}
+
+/** Creates a database as `createEmptyDatabase` does, and migrates it. */
+export async function createDatabase(): Promise<DevDatabase> {
+  const database = await createEmptyDatabase();
+  await applyMigrations(database.pool);
+  return database;
 }

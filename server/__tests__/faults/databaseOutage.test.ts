@@ -1,6 +1,8 @@
 import { runAdminStatement } from '@treadcast/dev/database/databases.ts';
 import { createDeployment } from '@treadcast/dev/production/deployment.ts';
+import { waitUntil } from '@treadcast/dev/waitUntil.ts';
 import { createClient, NETWORKS, waitForFreshWeather } from '../support/deploymentClient.ts';
+import { ALL_ALERTS } from '../support/requestBodies.ts';
 
 let deployment;
 let server;
@@ -28,6 +30,36 @@ async function startOutage() {
   await allowConnections(false);
   await dropConnections();
 }
+
+/** Creates watches until `signal` aborts, and adds each request's outcome to `outcomes`. */
+async function createWatchesUntil(signal, outcomes) {
+  while (!signal.aborted) {
+    const client = createClient(server);
+    const { status } = await client.put('/watches/network-0').send(ALL_ALERTS);
+    outcomes.push({ client, status });
+  }
+}
+
+test('no acknowledged watch is lost when connections drop under load', async () => {
+  const outcomes = [];
+  const controller = new AbortController();
+  const writers = Array.from({ length: 5 }, () => createWatchesUntil(controller.signal, outcomes));
+  try {
+    await waitUntil(() => outcomes.length >= 20);
+    await waitUntil(async () => {
+      await dropConnections();
+      return outcomes.filter(({ status }) => status === 500).length >= 10;
+    });
+    await waitUntil(() => outcomes.slice(-20).every(({ status }) => status === 200));
+  } finally {
+    controller.abort();
+    await Promise.all(writers);
+  }
+
+  for (const { client } of outcomes.filter(({ status }) => status === 200)) {
+    expect((await client.get('/watches')).body.watches).toHaveLength(1);
+  }
+});
 
 test('health is a 503 while the database refuses connections', async () => {
   await startOutage();

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { seedPendingAlerts } from '@treadcast/dev/database/seedPendingAlerts.ts';
-import { createDeployment } from '@treadcast/dev/production/deployment.ts';
+import { createDeployment, runProgram } from '@treadcast/dev/production/deployment.ts';
 import { waitUntil } from '@treadcast/dev/waitUntil.ts';
 import { DRY_WEATHER } from '@treadcast/dev/weather/weatherSource.ts';
 import supertest from 'supertest';
@@ -51,6 +51,15 @@ test('the worker sends alerts after a refresh', async () => {
   await seedPendingAlerts(pool, WATCH_COUNT);
   await deployment.startServer();
   await waitUntil(async () => (await countMessages()).recipientCount === WATCH_COUNT);
+  expect(await countMessages()).toEqual(ONE_ALERT_PER_WATCH);
+});
+
+test('the refresh-weather command sends alerts without a worker', async () => {
+  await seedPendingAlerts(pool, WATCH_COUNT);
+  const { database, weatherServer } = deployment;
+  await runProgram('npm', ['run', 'refresh-weather'], {
+    env: { ...process.env, DATABASE_URL: database.url, WEATHER_API_URL: weatherServer.url },
+  });
   expect(await countMessages()).toEqual(ONE_ALERT_PER_WATCH);
 });
 

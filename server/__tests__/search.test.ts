@@ -19,10 +19,20 @@ test.each([
   ['no apostrophe', 'phils world', /^Phil's World/],
   ['a typographic apostrophe', 'Phil’s World', /^Phil's World/],
   ['a trailing state code', 'bentonville ar', /Bentonville, AR$/],
+  ['a trailing state name', 'moab utah', /Moab, UT$/],
+  ['an unfinished state name', 'brevard, north car', /Brevard, NC$/],
+  ['a province name alone', 'british columbia', /, BC$/],
+  ['a name whose words are also in a town', 'terrace mountain bc', /^Terrace Mountain/],
+  ['Rd for Road', '18 rd', /^18 Road/],
   ['Mt for Mount', 'mt fromme', /^Mount Fromme/],
   ['St. for Saint', 'st. george ut', /Saint George, UT$/],
   ['a missing space', 'bentcreek', /^Bent Creek/],
   ['an added "trails"', 'bent creek trails', /^Bent Creek/],
+  ['an added space', 'slick rock', /^Slickrock/],
+  ['an unfinished added "trails"', 'bent creek tra', /^Bent Creek/],
+  ['an added "mountain bike park"', 'bent creek mountain bike park', /^Bent Creek/],
+  ['a typo before a state name', 'bentonvile arkansas', /Bentonville, AR$/],
+  ['a typo beside a word that is one letter from another', 'boler montain', /^Boler Mountain/],
   ['a missing letter', 'bentonvile', /Bentonville/],
   ['transposed letters', 'kingodm trails', /^Kingdom Trails/],
   ['a wrong letter in an unfinished word', 'bentinv', /Bentonville/],
@@ -36,3 +46,15 @@ test.each(['%', '_', '%%%%', 'b_', "'; DROP TABLE networks; --", '\\ ! :* (', 'z
     expect(await searchLabels(q)).toEqual([]);
   },
 );
+
+test.each(['ﷺ', '㌖', '한'])(
+  '100 times %s, which Unicode decomposes, finds nothing',
+  async letter => {
+    expect(await searchLabels(letter.repeat(100))).toEqual([]);
+  },
+);
+
+test('a word of a province name does not match the whole province', async () => {
+  const labels = await searchLabels('columbia');
+  expect(labels.filter(label => !label.includes('Columbia'))).toEqual([]);
+});

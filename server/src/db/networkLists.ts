@@ -1,5 +1,4 @@
 import { CONDITIONS_FORECAST_HOURS, type Coordinates, type Network } from '@treadcast/common';
-import { buildSearchQuery } from '../catalog/searchTerms.ts';
 import { buildAreaValues, EARTH_RADIUS_KM, NETWORKS_IN_AREA_SQL, type Area } from './area.ts';
 import { buildHourSubscriptSql } from './hourColumns.ts';
 import { NETWORK_SQL } from './networks.ts';
@@ -8,7 +7,6 @@ import type { Queryable } from './pool.ts';
 const NEAREST_NETWORK_COUNT = 5;
 /** Tried in order, because a small area is faster to search. The last covers the globe. */
 const NEAREST_SEARCH_RADII_KM = [300, Math.PI * EARTH_RADIUS_KM];
-const MAX_SEARCH_RESULTS = 25;
 
 /** The fields after `distanceKm` are null before the network's first refresh. */
 export interface SummaryRow {
@@ -58,51 +56,5 @@ export async function findNearestNetworks(
       break;
     }
   }
-  return rows;
-}
-
-/**
- * Ranks an equal name first, then whole-word matches, then names that start with `text`.
- * Matches with a typo are returned only if nothing else matches.
- */
-export async function searchNetworks(
-  database: Queryable,
-  text: string,
-  nowMs: number,
-): Promise<SummaryRow[]> {
-  const query = buildSearchQuery(text);
-  if (!query) {
-    return [];
-  }
-  const { rows } = await database.query<SummaryRow>({
-    name: 'search-networks',
-    text: `WITH prefix_matches AS (
-             SELECT network_id, normalized_name, words FROM network_search_terms
-             WHERE words @@ $2::tsquery
-           ), typo_matches AS (
-             SELECT network_id, normalized_name, words FROM network_search_terms
-             WHERE typo_keys @@ $4::tsquery AND NOT EXISTS (SELECT FROM prefix_matches)
-           ), ranked AS (
-             SELECT network_id, row_number() OVER (
-               ORDER BY normalized_name = $1 DESC, words @@ $3::tsquery DESC,
-                 starts_with(normalized_name, $1) DESC, length(normalized_name), network_id
-             ) AS rank
-             FROM (TABLE prefix_matches UNION ALL TABLE typo_matches) AS matches
-             ORDER BY rank
-             LIMIT ${MAX_SEARCH_RESULTS}
-           )
-           SELECT ${buildSummarySql('$5')}
-           FROM ranked
-           JOIN networks ON networks.id = network_id
-           LEFT JOIN network_hours USING (network_id)
-           ORDER BY rank`,
-    values: [
-      query.normalizedText,
-      query.prefixQuery,
-      query.wholeWordQuery,
-      query.typoQuery,
-      new Date(nowMs),
-    ],
-  });
   return rows;
 }

@@ -2,7 +2,8 @@ import { MAX_SEARCH_LENGTH, type NetworkList } from '@treadcast/common';
 import { Router } from 'express';
 import { z } from 'zod';
 import type { AppDependencies } from '../app.ts';
-import { findNearestNetworks, findNetworksInArea, searchNetworks } from '../db/networkLists.ts';
+import { findNearestNetworks, findNetworksInArea } from '../db/networkLists.ts';
+import { searchNetworks } from '../db/networkSearch.ts';
 import { buildNetworkSummary } from '../readings/networkSummary.ts';
 import { areaQuerySchema, parseInput, queryStringSchema } from './requestInput.ts';
 

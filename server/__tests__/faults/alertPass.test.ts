@@ -4,9 +4,9 @@ import { createDeployment, runProgram } from '@treadcast/dev/production/deployme
 import { waitUntil } from '@treadcast/dev/waitUntil.ts';
 import { DRY_WEATHER } from '@treadcast/dev/weather/weatherSource.ts';
 import supertest from 'supertest';
-import { ALERT_BATCH_WATCH_COUNT } from '../src/db/recipients.ts';
-import { ALL_ALERTS } from './support/requestBodies.ts';
-import { buildCatalogNetwork, watchNetworks } from './support/testServer.ts';
+import { ALERT_BATCH_WATCH_COUNT } from '../../src/db/recipients.ts';
+import { ALL_ALERTS } from '../support/requestBodies.ts';
+import { buildCatalogNetwork, watchNetworks } from '../support/testServer.ts';
 
 const WATCH_COUNT = 3 * ALERT_BATCH_WATCH_COUNT;
 const ONE_ALERT_PER_WATCH = { messageCount: WATCH_COUNT, recipientCount: WATCH_COUNT };
@@ -40,11 +40,10 @@ function waitForAlerts(server) {
   return server.waitForLog(record => record.alertCount > 0);
 }
 
-function waitForPasses(servers, passCount) {
-  return waitUntil(() => {
-    const logRecords = servers.flatMap(server => server.logRecords);
-    return logRecords.filter(record => record.msg === 'Messages sent').length >= passCount;
-  });
+function waitForEmptyQueue() {
+  return waitUntil(
+    async () => (await pool.query('SELECT FROM graphile_worker.jobs')).rowCount === 0,
+  );
 }
 
 test('the worker sends alerts after a refresh', async () => {
@@ -85,8 +84,8 @@ describe("a pass that has written its second batch's states and not its messages
 
   beforeEach(async () => {
     const refreshServer = await deployment.startServer();
-    await waitForPasses([refreshServer], 2);
     await refreshServer.waitForLog(record => record.refreshedCount === NETWORKS.length);
+    await waitForEmptyQueue();
     await refreshServer.stop();
 
     await seedPendingAlerts(pool, WATCH_COUNT);
@@ -126,7 +125,7 @@ describe("a pass that has written its second batch's states and not its messages
     const servers = [server, await deployment.startServer()];
     await waitForBlockedConnections(2);
     await unblockOutbox();
-    await waitForPasses(servers, 2);
+    await waitForEmptyQueue();
     expect(await countMessages()).toEqual(ONE_ALERT_PER_WATCH);
   });
 });

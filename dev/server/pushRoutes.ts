@@ -24,7 +24,7 @@ const pushBodySchema = z.discriminatedUnion('type', [
 function buildFakeRain(nowMs: number): RainForecast {
   const startMs = floorToHour(nowMs) + 6 * HOUR_MS;
   const endMs = startMs + 4 * HOUR_MS;
-  return { totalMm: 12, startMs, endMs, thresholdTimeMs: endMs, isSnow: false };
+  return { totalMm: 12, startMs, endMs, thresholdTimeMs: endMs, isSnow: false, hasStarted: false };
 }
 
 async function buildFakeMessage(

@@ -67,3 +67,11 @@ test.each([
   const message = buildAlertMessage(type, buildTestOutlook(arrays), US_FORMATS);
   expect(message.expiresAtMs).toBe(NOON_MS + 3 * HOUR_MS);
 });
+
+test.each([
+  [[1, 0, 6], 'Rain is coming to Bent Creek'],
+  [[1, 6], 'Rain has started at Bent Creek'],
+])('the title of a rain warning for %j mm', (precipMm, expectedTitle) => {
+  const message = buildAlertMessage('rain', buildTestOutlook({ precipMm }), US_FORMATS);
+  expect(message.title).toBe(expectedTitle);
+});

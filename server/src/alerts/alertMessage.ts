@@ -46,13 +46,14 @@ function buildVerdictText(type: 'ready' | 'prime', outlook: Outlook, formats: Fo
 }
 
 function buildRainText(outlook: Outlook, formats: Formats): AlertText {
-  const { totalMm, startMs, endMs, thresholdTimeMs, isSnow } = outlook.rain!;
+  const { totalMm, startMs, endMs, thresholdTimeMs, isSnow, hasStarted } = outlook.rain!;
   // The total of snow is its water content, which would be misread as a depth.
   const subject = isSnow ? 'Snow' : `${formatPrecipitation(totalMm, formats.units)} of rain`;
+  const status = hasStarted ? 'has started at' : 'is coming to';
   const startTime = formatWeekdayTime(startMs, outlook, formats);
   const endTime = formatWeekdayTime(endMs, outlook, formats);
   return {
-    title: `${isSnow ? 'Snow' : 'Rain'} is coming to ${outlook.network.name}`,
+    title: `${isSnow ? 'Snow' : 'Rain'} ${status} ${outlook.network.name}`,
     body: `${subject} is forecast between ${startTime} and ${endTime}.`,
     expiresAtMs: thresholdTimeMs,
   };

@@ -21,6 +21,8 @@ export interface RainForecast {
   /** When `RAIN_WARNING_MIN_MM` will have fallen. */
   thresholdTimeMs: number;
   isSnow: boolean;
+  /** Whether it falls in both the previous hour and the current one. */
+  hasStarted: boolean;
 }
 
 /** What the alert rules and texts need to know about a network at `observedAtMs`. */
@@ -60,6 +62,7 @@ function findRainForecast(row: OutlookRow, currentHourMs: number): RainForecast 
     endMs: wetHours.at(-1)!.endMs,
     thresholdTimeMs: thresholdHour.endMs,
     isSnow: snowMm > totalMm / 2,
+    hasStarted: Boolean(row.precipMm[0] && row.precipMm[1]),
   };
 }
 

@@ -122,7 +122,7 @@ describe("a pass that has written its second batch's states and not its messages
   });
 
   test('is not repeated by a concurrent pass of a second instance', async () => {
-    const servers = [server, await deployment.startServer()];
+    await deployment.startServer();
     await waitForBlockedConnections(2);
     await unblockOutbox();
     await waitForEmptyQueue();

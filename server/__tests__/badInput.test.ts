@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { errorResponseSchema } from '@treadcast/common';
 import fc from 'fast-check';
 import { createApp } from '../src/app.ts';
-import { startTestServer } from './support/testServer.ts';
+import { startConfiguredApi } from './support/configuredApi.ts';
+import { createClient } from './support/deploymentClient.ts';
+import { purchasePro, startTestServer } from './support/testServer.ts';
 import { sendRequest, VALID_REQUESTS } from './support/validRequests.ts';
 
 fc.configureGlobal({ seed: 2027, numRuns: 40 });
@@ -71,19 +74,34 @@ function expectSuccessOrRefusal(response, name) {
 }
 
 let server;
+let api;
 let client;
 beforeAll(async () => {
   server = await startTestServer();
   await server.runJobs();
-  client = await server.createProClient();
+  api = await startConfiguredApi(server, {
+    RATE_LIMIT_PER_MINUTE: 1_000_000,
+    TRUSTED_PROXY_COUNT: 1,
+  });
+  const installId = randomUUID();
+  await purchasePro(server.createClient(installId));
+  client = createClient(api, installId);
 });
-afterAll(() => server.stop());
+afterAll(async () => {
+  await api.stop();
+  await server.stop();
+});
 
 test('every route has a request in VALID_REQUESTS', () => {
   const routes = createApp(server.dependencies)
     .router.stack.flatMap(layer => layer.handle.stack ?? [])
     .map(({ route }) => `${route.stack[0].method.toUpperCase()} ${route.path}`);
   expect(VALID_REQUESTS.map(request => request.route).sort()).toEqual(routes.sort());
+});
+
+// The store rejects the proof of POST /entitlement, which is well-formed but made up.
+test.each(VALID_REQUESTS)('$route passes validation unchanged', async request => {
+  expect([200, 204, 422]).toContain((await sendRequest(client, request)).status);
 });
 
 describe.each(listFields('params', 'query', 'body'))(

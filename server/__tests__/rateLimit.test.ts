@@ -1,7 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import supertest from 'supertest';
-import { createApp } from '../src/app.ts';
-import { startHttpServer } from '../src/httpServer.ts';
+import { startConfiguredApi } from './support/configuredApi.ts';
+import { createClient } from './support/deploymentClient.ts';
 import { startTestServer } from './support/testServer.ts';
 
 // Documentation addresses, which appear only as header values.
@@ -19,20 +17,13 @@ afterAll(() => server.stop());
 
 /** Sends one request for each X-Forwarded-For value to an API that allows one a minute. */
 async function sendRequests(trustedProxyCount, forwardedForValues) {
-  const config = {
-    ...server.dependencies.config,
+  api = await startConfiguredApi(server, {
     RATE_LIMIT_PER_MINUTE: 1,
     TRUSTED_PROXY_COUNT: trustedProxyCount,
-  };
-  const app = createApp({ ...server.dependencies, config });
-  api = await startHttpServer(app, { host: '127.0.0.1', port: 0 });
+  });
   const responses = [];
   for (const value of forwardedForValues) {
-    const response = await supertest(`http://127.0.0.1:${api.port}`)
-      .get('/networks/bent-creek/reading')
-      .auth(randomUUID(), { type: 'bearer' })
-      .set('X-Forwarded-For', value);
-    responses.push(response);
+    responses.push(await createClient(api).get('/watches').set('X-Forwarded-For', value));
   }
   return responses;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { databaseConfigSchema, loadConfig } from '@treadcast/server/src/config.ts';
 import { applyMigrations } from '@treadcast/server/src/db/migrations.ts';
-import { connectPool } from '@treadcast/server/src/db/pool.ts';
+import { connectMaintenancePool } from '@treadcast/server/src/db/pool.ts';
 import pg from 'pg';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
@@ -20,7 +20,7 @@ export interface DevDatabase {
 
 /** Runs one statement in the database that DATABASE_URL names, which is otherwise left untouched. */
 export async function runAdminStatement(statement: string): Promise<void> {
-  const pool = await connectPool(loadConfig(devConfigSchema).DATABASE_URL);
+  const pool = await connectMaintenancePool(loadConfig(devConfigSchema).DATABASE_URL);
   try {
     await pool.query(statement);
   } catch (error) {
@@ -38,7 +38,7 @@ export async function createEmptyDatabase(): Promise<DevDatabase> {
 
   const url = new URL(loadConfig(devConfigSchema).DATABASE_URL);
   url.pathname = name;
-  const pool = await connectPool(url.href);
+  const pool = await connectMaintenancePool(url.href);
 
   return {
     name,

@@ -3,7 +3,7 @@ import { readCatalog, SHIPPED_CATALOG_PATH } from '../catalog/catalogCsv.ts';
 import { databaseConfigSchema, loadConfig } from '../config.ts';
 import { assertMigrated } from '../db/migrations.ts';
 import { upsertNetworks } from '../db/networks.ts';
-import { connectPool } from '../db/pool.ts';
+import { connectMaintenancePool } from '../db/pool.ts';
 import { runCommand } from './runCommand.ts';
 
 await runCommand(async () => {
@@ -12,7 +12,7 @@ await runCommand(async () => {
     throw new Error('Usage: npm run import-networks [-- FILE]');
   }
   const networks = await readCatalog(positionals[0] ?? SHIPPED_CATALOG_PATH);
-  const pool = await connectPool(loadConfig(databaseConfigSchema).DATABASE_URL);
+  const pool = await connectMaintenancePool(loadConfig(databaseConfigSchema).DATABASE_URL);
   await assertMigrated(pool);
   await upsertNetworks(pool, networks);
   await pool.end();

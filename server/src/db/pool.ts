@@ -5,13 +5,12 @@ import type { Logger } from 'pino';
 export type Queryable = pg.Pool | pg.PoolClient;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Without it, connections that a failover leaves unanswered would fill the pool. */
+const QUERY_TIMEOUT_MS = 30_000;
 
 /** Creates a pool and checks one connection. The error names the cause, and never the URL's value. */
-export async function connectPool(databaseUrl: string, logger?: Logger): Promise<pg.Pool> {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
+async function openPool(config: pg.PoolConfig, logger?: Logger): Promise<pg.Pool> {
+  const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_TIMEOUT_MS, ...config });
   // An 'error' event with no listener would end the process when PostgreSQL drops a connection.
   const logConnectionError = (error: Error) =>
     logger?.warn({ reason: error.message }, 'Database connection lost');
@@ -27,6 +26,15 @@ export async function connectPool(databaseUrl: string, logger?: Logger): Promise
     throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${message || code}`);
   }
   return pool;
+}
+
+export function connectPool(databaseUrl: string, logger?: Logger): Promise<pg.Pool> {
+  return openPool({ connectionString: databaseUrl, query_timeout: QUERY_TIMEOUT_MS }, logger);
+}
+
+/** Has no query timeout, because a migration or an import can take long. */
+export function connectMaintenancePool(databaseUrl: string): Promise<pg.Pool> {
+  return openPool({ connectionString: databaseUrl });
 }
 
 export async function runInTransaction<T>(

@@ -18,13 +18,20 @@ function createMeasurementSchema(min: number, max: number) {
   return allowEmptyCells(decimalSchema.pipe(z.number().min(min, message).max(max, message)));
 }
 
+/** Rewrites the forms that pandas, psql and strftime print, such as `2026-10-04 09:00-04`. */
+function normalizeTime(cell: string): string {
+  return cell
+    .replace(/[T ](\d\d:\d\d)(:\d\d)?/, (_match, clock, seconds = ':00') => `T${clock}${seconds}`)
+    .replace(/([+-]\d\d)(\d\d)?$/, (_match, hours, minutes = '00') => `${hours}:${minutes}`);
+}
+
+const isoTimeSchema = z.iso.datetime({
+  offset: true,
+  error: 'expected an ISO time with an offset, such as 2026-10-04T13:00:00Z',
+});
+
 export const weatherRowSchema = z.object({
-  time: z.iso
-    .datetime({
-      offset: true,
-      error: 'expected an ISO time with an offset, such as 2026-10-04T13:00:00Z',
-    })
-    .transform(Date.parse),
+  time: z.string().transform(normalizeTime).pipe(isoTimeSchema).transform(Date.parse),
   precip_mm: createMeasurementSchema(0, 500),
   temp_c: createMeasurementSchema(-90, 60),
   // Real sensors read slightly over 100% in fog, and slightly under 0 W/m² at night.
@@ -52,7 +59,16 @@ export function toWeatherRecord(path: string, rows: CsvRow<WeatherRow>[]): Weath
     }
     sparseRows[hourIndex] = row;
   }
-  const getColumn = (name: keyof WeatherRow) => Array.from(sparseRows, row => row?.[name] ?? null);
+  const hourRows = Array.from(sparseRows);
+
+  function getColumn(name: keyof WeatherRow): (number | null)[] {
+    const values = hourRows.map(row => row?.[name] ?? null);
+    if (values.every(value => value === null)) {
+      throw new Error(`${path}: column ${name}: every cell is empty`);
+    }
+    return values;
+  }
+
   return {
     startMs,
     series: {

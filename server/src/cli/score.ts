@@ -1,5 +1,6 @@
 import { getVerdict, HOUR_MS } from '@treadcast/common';
-import { createInitialState, scoreHours, type HourScore } from '../model/scoreModel.ts';
+import { createInitialState } from '../model/modelState.ts';
+import { scoreHours, type HourScore } from '../model/scoreModel.ts';
 import { readWeatherCsv } from '../weather/weatherCsv.ts';
 import { runCommand } from './runCommand.ts';
 import { parseSoilArguments } from './soilArguments.ts';

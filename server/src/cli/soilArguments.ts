@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { DRAINAGE_CLASSES, TERRAINS } from '@treadcast/common';
 import { z } from 'zod';
-import type { Soil } from '../model/scoreModel.ts';
+import type { Soil } from '../model/soil.ts';
 
 /** Parses `--terrain T --drainage D PATH`. `pathName` is the name of PATH in the usage line. */
 export function parseSoilArguments(

@@ -3,8 +3,10 @@ import { join } from 'node:path';
 import { HOUR_MS } from '@treadcast/common';
 import { z } from 'zod';
 import { allowEmptyCells, decimalSchema, readCsv } from '../csv/readCsv.ts';
-import { createInitialState, scoreHours, type Soil } from '../model/scoreModel.ts';
+import { createInitialState } from '../model/modelState.ts';
+import { scoreHours } from '../model/scoreModel.ts';
 import { sumTerms } from '../model/scoreTerms.ts';
+import type { Soil } from '../model/soil.ts';
 import { toWeatherRecord, weatherRowSchema } from '../weather/weatherCsv.ts';
 
 /** One hour that has an estimate, with the number of times it was observed wet and dry. */

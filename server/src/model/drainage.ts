@@ -3,7 +3,7 @@ import { clamp } from './clamp.ts';
 /** The ground lags the air by 25 days, so spring is muddier than an equally warm autumn. */
 const GROUND_TEMP_LAG_HOURS = 600;
 /** At or below this ground temperature, vegetation is dormant and the subsoil stays saturated. */
-const COLD_GROUND_TEMP_C = 5;
+const COLD_GROUND_TEMP_C = 6;
 /** At or above this ground temperature, the ground drains at its full rate. */
 const WARM_GROUND_TEMP_C = 18;
 

@@ -2,7 +2,7 @@ import { clamp } from './clamp.ts';
 import type { WeatherHour } from './weatherSeries.ts';
 
 /** The hourly evaporation rate in still air, per kPa of vapor pressure deficit. */
-const RATE_PER_KPA = 0.007;
+const RATE_PER_KPA = 0.008;
 /** The wind speed that doubles the still-air rate. */
 const DOUBLING_WIND_KPH = 10;
 /** Small, because most of the sun's effect is already in the warm, dry air of a clear day. */
@@ -14,10 +14,13 @@ function getVaporPressureDeficitKpa({ tempC, humidityPct }: WeatherHour): number
   return saturationKpa * (1 - clamp(humidityPct, 0, 100) / 100);
 }
 
-/** The exponential rate, per hour, at which air and sun remove wetness. Never negative. */
-export function getEvaporationRate(weather: WeatherHour, solarFraction: number): number {
+/** The exponential rate, per hour, at which the air removes wetness. Never negative. */
+export function getAirEvaporationRate(weather: WeatherHour): number {
   const windMultiplier = 1 + Math.max(0, weather.windKph) / DOUBLING_WIND_KPH;
-  const airRate = RATE_PER_KPA * getVaporPressureDeficitKpa(weather) * windMultiplier;
-  const solarRate = RATE_PER_WM2 * Math.max(0, weather.solarWm2) * solarFraction;
-  return airRate + solarRate;
+  return RATE_PER_KPA * getVaporPressureDeficitKpa(weather) * windMultiplier;
+}
+
+/** The rate that the sun adds on exposed tread. Never negative. */
+export function getSolarEvaporationRate({ solarWm2 }: WeatherHour): number {
+  return RATE_PER_WM2 * Math.max(0, solarWm2);
 }

@@ -12,8 +12,6 @@ export interface FrostState {
 
 /** One hard night, such as 6 hours at -4 °C, freezes the tread. */
 const FROST_DEGREE_HOURS = 24;
-/** About two days at -5 °C freeze saturated ground deep enough to bear a rider. */
-const SOLID_DEGREE_HOURS = 240;
 /** The deepest frost leaves the ground in about 12 days at +5 °C. */
 const MAX_DEGREE_HOURS = 1500;
 /** Assumed under a snow cover that predates the weather history: about a week at -3 °C. */
@@ -30,10 +28,6 @@ export function createFrostState(hasSnowCover: boolean): FrostState {
     isSurfaceFrozen: hasSnowCover,
     thawHoursLeft: hasSnowCover ? THAW_HOURS : 0,
   };
-}
-
-export function isFrozenSolid(frost: FrostState): boolean {
-  return frost.isSurfaceFrozen && frost.degreeHours >= SOLID_DEGREE_HOURS;
 }
 
 /** Advances `frost` by one hour, in place. */

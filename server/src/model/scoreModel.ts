@@ -1,30 +1,21 @@
 import type { SurfaceState } from '@treadcast/common';
-import {
-  advanceGround,
-  createGroundState,
-  getGroundScore,
-  getScoreTerms,
-  type GroundState,
-} from './ground.ts';
+import { getDrainageFactor } from './drainage.ts';
+import { getAirEvaporationRate, getSolarEvaporationRate } from './evaporation.ts';
+import { advanceGround } from './ground.ts';
+import type { ModelState } from './modelState.ts';
 import type { ScoreTerms } from './scoreTerms.ts';
-import { getGroundParameters, type Soil } from './soil.ts';
+import { getSoilParameters, type Soil, type SoilParameters } from './soil.ts';
+import { advanceTread, getTreadScore } from './tread.ts';
 import {
   getWeatherHour,
   interpolateGaps,
   isHourComplete,
+  type WeatherHour,
   type WeatherSeries,
 } from './weatherSeries.ts';
+import { getScoreTerms } from './wetness.ts';
 
-export { roundTerms } from './scoreTerms.ts';
-export type { Soil };
-
-/** Everything that the model carries from one hour to the next. JSON-serializable. */
-export interface ModelState {
-  exposed: GroundState;
-  shaded: GroundState;
-  /** How many of the following hours have no estimate because of an earlier gap in `precipMm`. */
-  noEstimateHoursLeft: number;
-}
+export type { ModelState };
 
 /** The terms are unrounded, and describe the exposed ground, like `score` and `surfaceState`. */
 export interface HourScore extends ScoreTerms {
@@ -35,27 +26,26 @@ export interface HourScore extends ScoreTerms {
 
 /** A storm inside a gap in `precipMm` would decide the verdict for about this long. */
 const NO_ESTIMATE_HOURS_AFTER_GAP = 72;
-/** The initial ground temperature is the mean air temperature over one daily cycle. */
-const INITIAL_TEMP_HOURS = 24;
 
-/** The state before the first hour of `series`. `snowDepthM` is the snow depth at that hour. */
-export function createInitialState(series: WeatherSeries, snowDepthM: number | null): ModelState {
-  const tempsC = series.tempC.filter(tempC => tempC !== null).slice(0, INITIAL_TEMP_HOURS);
-  const meanTempC = tempsC.reduce((sum, tempC) => sum + tempC, 0) / Math.max(1, tempsC.length);
-  return {
-    exposed: createGroundState(meanTempC, snowDepthM ?? 0),
-    shaded: createGroundState(meanTempC, snowDepthM ?? 0),
-    noEstimateHoursLeft: 0,
+function advanceHour(state: ModelState, weather: WeatherHour, parameters: SoilParameters): void {
+  const { rainMm, meltMm } = advanceGround(state.ground, weather);
+  const fluxes = {
+    precipMm: weather.precipMm,
+    rainMm,
+    meltMm,
+    airEvaporationRate: getAirEvaporationRate(weather),
+    solarEvaporationRate: getSolarEvaporationRate(weather),
+    drainageFactor: getDrainageFactor(state.ground.tempC, parameters.minDrainageFactor),
   };
+  advanceTread(state.exposed, state.ground, fluxes, parameters.exposed);
+  advanceTread(state.shaded, state.ground, fluxes, parameters.shaded);
 }
 
 function getHourScore({ exposed, shaded }: ModelState): HourScore {
-  const { rainPenalty, dryingBonus, coldPenalty } = getScoreTerms(exposed);
-  const score = getGroundScore(exposed);
+  const { rainPenalty, dryingBonus, coldPenalty } = getScoreTerms(exposed.wetness);
   return {
-    score,
-    // Shaded ground is never drier, but floating-point error could round a tie the other way.
-    shadedScore: Math.min(score, getGroundScore(shaded)),
+    score: getTreadScore(exposed),
+    shadedScore: getTreadScore(shaded),
     surfaceState: exposed.surfaceState,
     rainPenalty,
     dryingBonus,
@@ -65,16 +55,13 @@ function getHourScore({ exposed, shaded }: ModelState): HourScore {
 
 function runModel(series: WeatherSeries, soil: Soil, initialState: ModelState, hourCount: number) {
   const filledSeries = interpolateGaps(series);
-  const exposedParameters = getGroundParameters(soil, 'exposed');
-  const shadedParameters = getGroundParameters(soil, 'shaded');
+  const parameters = getSoilParameters(soil);
   const state = structuredClone(initialState);
   const scores: (HourScore | null)[] = [];
 
   for (let index = 0; index < hourCount; index++) {
     // An incomplete hour still advances the state, so that its rain counts in later hours.
-    const weather = getWeatherHour(filledSeries, index, state.exposed.groundTempC);
-    advanceGround(state.exposed, weather, exposedParameters);
-    advanceGround(state.shaded, weather, shadedParameters);
+    advanceHour(state, getWeatherHour(filledSeries, index, state.ground.tempC), parameters);
 
     const hasEstimate = state.noEstimateHoursLeft === 0 && isHourComplete(filledSeries, index);
     scores.push(hasEstimate ? getHourScore(state) : null);

@@ -2,15 +2,18 @@ import type { DrainageClass, Exposure, Network, Terrain } from '@treadcast/commo
 
 export type Soil = Pick<Network, 'terrain' | 'drainageClass'>;
 
-export interface GroundParameters {
+export interface TreadParameters {
   /** k: the score points that 1 mm of rain costs. */
   rainCoefficient: number;
   /** τ: the time constant of drainage in warm ground. */
   decayHours: number;
+  /** The fraction of `solarWm2` that reaches the tread. */
+  solarFraction: number;
+}
+
+export interface SoilParameters extends Record<Exposure, TreadParameters> {
   /** The fraction of the drainage rate that remains in cold ground. */
   minDrainageFactor: number;
-  /** The fraction of `solarWm2` that reaches the ground. */
-  solarFraction: number;
 }
 
 const RAIN_COEFFICIENTS: Record<Terrain, number> = { clay: 6, loam: 4, rocky: 3, sand: 2 };
@@ -29,12 +32,16 @@ function getMinDrainageFactor({ terrain, drainageClass }: Soil): number {
   return terrain === 'rocky' || terrain === 'sand' ? COARSE_MIN_DRAINAGE_FACTOR : 0;
 }
 
-export function getGroundParameters(soil: Soil, exposure: Exposure): GroundParameters {
-  const isShaded = exposure === 'shaded';
+export function getSoilParameters(soil: Soil): SoilParameters {
+  const rainCoefficient = RAIN_COEFFICIENTS[soil.terrain];
+  const decayHours = DECAY_HOURS[soil.drainageClass];
   return {
-    rainCoefficient: RAIN_COEFFICIENTS[soil.terrain],
-    decayHours: DECAY_HOURS[soil.drainageClass] * (isShaded ? SHADED_DECAY_MULTIPLIER : 1),
+    exposed: { rainCoefficient, decayHours, solarFraction: 1 },
+    shaded: {
+      rainCoefficient,
+      decayHours: decayHours * SHADED_DECAY_MULTIPLIER,
+      solarFraction: SHADED_SOLAR_FRACTION,
+    },
     minDrainageFactor: getMinDrainageFactor(soil),
-    solarFraction: isShaded ? SHADED_SOLAR_FRACTION : 1,
   };
 }

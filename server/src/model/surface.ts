@@ -1,6 +1,7 @@
 import { MAX_SCORE, VERDICT_MIN_SCORES, type SurfaceState } from '@treadcast/common';
 import { isDusty } from './dust.ts';
-import type { GroundState } from './ground.ts';
+import type { GroundState, LiquidWater } from './ground.ts';
+import type { TreadState } from './tread.ts';
 import { getTotalWetness } from './wetness.ts';
 
 /** Ground with this wetness turns to mud in a thaw, and is icy when frozen. */
@@ -14,7 +15,11 @@ const MAX_SOFT_SCORE = VERDICT_MIN_SCORES.TACKY_CAUTION - 1;
 const MAX_CAUTION_SCORE = VERDICT_MIN_SCORES.RIDEABLE - 1;
 const MAX_RIDEABLE_SCORE = VERDICT_MIN_SCORES.PRIME - 1;
 
-function isThawing({ frost, snow, wetness, surfaceState }: GroundState, meltMm: number): boolean {
+function isThawing(
+  { wetness, surfaceState }: TreadState,
+  { frost, snow }: GroundState,
+  meltMm: number,
+): boolean {
   if (frost.isSurfaceFrozen || frost.thawHoursLeft === 0) {
     return false;
   }
@@ -23,13 +28,13 @@ function isThawing({ frost, snow, wetness, surfaceState }: GroundState, meltMm: 
     : (snow.isCovering && meltMm > 0) || getTotalWetness(wetness) >= MUD_START_WETNESS;
 }
 
-/** Classifies the hour that `ground` was advanced to. `ground.surfaceState` is the previous hour's. */
+/** Classifies the current hour. `tread.surfaceState` is still the previous hour's. */
 export function getNextSurfaceState(
+  tread: TreadState,
   ground: GroundState,
-  rainMm: number,
-  meltMm: number,
+  { rainMm, meltMm }: LiquidWater,
 ): SurfaceState {
-  if (isThawing(ground, meltMm)) {
+  if (isThawing(tread, ground, meltMm)) {
     return 'THAWING';
   }
   if (ground.snow.isCovering) {
@@ -38,14 +43,14 @@ export function getNextSurfaceState(
   if (ground.frost.isSurfaceFrozen) {
     return 'FROZEN';
   }
-  if (rainMm >= (ground.surfaceState === 'RAINING' ? RAIN_END_MM : RAIN_START_MM)) {
+  if (rainMm >= (tread.surfaceState === 'RAINING' ? RAIN_END_MM : RAIN_START_MM)) {
     return 'RAINING';
   }
-  return isDusty(ground.drySpellHours) ? 'DUSTY' : 'NORMAL';
+  return isDusty(tread.drySpellHours) ? 'DUSTY' : 'NORMAL';
 }
 
 /** The highest score that the surface allows. */
-export function getSurfaceCap({ surfaceState, wetness }: GroundState): number {
+export function getSurfaceCap({ surfaceState, wetness }: TreadState): number {
   switch (surfaceState) {
     case 'THAWING':
       return MAX_SOFT_SCORE;

@@ -1,4 +1,6 @@
-import type { GroundParameters } from './soil.ts';
+import type { LiquidWater } from './ground.ts';
+import type { ScoreTerms } from './scoreTerms.ts';
+import type { TreadParameters } from './soil.ts';
 
 /** Three sums of the same precipitation, in score points. The score's terms are their differences. */
 export interface WetnessState {
@@ -10,16 +12,15 @@ export interface WetnessState {
   coldWetness: number;
 }
 
-export interface WaterFluxes {
+export interface WaterFluxes extends LiquidWater {
   precipMm: number;
-  /** Rain and meltwater. */
-  liquidMm: number;
-  evaporationRate: number;
+  airEvaporationRate: number;
+  solarEvaporationRate: number;
   drainageFactor: number;
 }
 
-/** A saturated subsoil absorbs nothing, so each mm wets cold ground up to 50% more. */
-const COLD_GROUND_EXTRA_WETTING = 0.5;
+/** A saturated subsoil absorbs nothing, so each mm wets cold ground up to twice as much. */
+const COLD_GROUND_EXTRA_WETTING = 1;
 /** Cold ground holds no more than this, and the excess runs off. */
 const MAX_COLD_WETNESS = 120;
 
@@ -30,15 +31,18 @@ export function createWetnessState(): WetnessState {
 /** Advances `wetness` by one hour, in place. */
 export function advanceWetness(
   wetness: WetnessState,
-  { precipMm, liquidMm, evaporationRate, drainageFactor }: WaterFluxes,
-  { rainCoefficient, decayHours }: GroundParameters,
+  fluxes: WaterFluxes,
+  { rainCoefficient, decayHours, solarFraction }: TreadParameters,
 ): void {
+  const { precipMm, rainMm, meltMm, drainageFactor } = fluxes;
+  const evaporationRate = fluxes.airEvaporationRate + fluxes.solarEvaporationRate * solarFraction;
+
   const inflow = rainCoefficient * precipMm;
   wetness.rainPenalty = wetness.rainPenalty * Math.exp(-1 / decayHours) + inflow;
   wetness.baseWetness = wetness.baseWetness * Math.exp(-1 / decayHours - evaporationRate) + inflow;
 
   const coldMultiplier = 1 + COLD_GROUND_EXTRA_WETTING * (1 - drainageFactor);
-  const coldInflow = rainCoefficient * liquidMm * coldMultiplier;
+  const coldInflow = rainCoefficient * (rainMm + meltMm) * coldMultiplier;
   wetness.coldWetness = Math.min(
     wetness.coldWetness * Math.exp(-drainageFactor / decayHours - evaporationRate) + coldInflow,
     Math.max(MAX_COLD_WETNESS, wetness.baseWetness),
@@ -47,4 +51,12 @@ export function advanceWetness(
 
 export function getTotalWetness({ baseWetness, coldWetness }: WetnessState): number {
   return Math.max(baseWetness, coldWetness);
+}
+
+export function getScoreTerms(wetness: WetnessState): ScoreTerms {
+  return {
+    rainPenalty: wetness.rainPenalty,
+    dryingBonus: wetness.rainPenalty - wetness.baseWetness,
+    coldPenalty: getTotalWetness(wetness) - wetness.baseWetness,
+  };
 }

@@ -8,13 +8,9 @@ import {
 } from '@treadcast/common';
 import type { HourArrays } from '../db/hourColumns.ts';
 import type { NetworkHours, WeatherHistory } from '../db/weatherHistory.ts';
-import {
-  advanceState,
-  createInitialState,
-  roundTerms,
-  scoreHours,
-  type ModelState,
-} from '../model/scoreModel.ts';
+import { createInitialState, parseModelState, type ModelState } from '../model/modelState.ts';
+import { advanceState, scoreHours } from '../model/scoreModel.ts';
+import { roundTerms } from '../model/scoreTerms.ts';
 import type { WeatherSeries } from '../model/weatherSeries.ts';
 import { isDaylightHour } from '../time/daylight.ts';
 import type { LocationWeather } from './forecastResponse.ts';
@@ -26,8 +22,23 @@ const FIRST_LOAD_DAYS = 60;
 const REVISION_DAYS = 2;
 const RETAINED_HOURS = TIER_LIMITS.pro.historyHours + 24;
 
+/**
+ * Drops a history that no fetch can reach back to, since the snow that fell in between is unknown.
+ * A state that this release can't read becomes null, and the model warms up as on a first load.
+ */
+function validateHistory(
+  history: WeatherHistory | undefined,
+  nowMs: number,
+): WeatherHistory | undefined {
+  if (!history || history.modelTime.getTime() < nowMs - FIRST_LOAD_DAYS * DAY_MS) {
+    return undefined;
+  }
+  return { ...history, initialState: parseModelState(history.initialState) };
+}
+
 /** The earliest time that a refresh must fetch. It reaches back over an outage. */
-export function getFetchStartMs(history: WeatherHistory | undefined, nowMs: number): number {
+export function getFetchStartMs(storedHistory: WeatherHistory | undefined, nowMs: number): number {
+  const history = validateHistory(storedHistory, nowMs);
   const firstLoadStartMs = nowMs - FIRST_LOAD_DAYS * DAY_MS;
   if (!history?.initialState) {
     return firstLoadStartMs;
@@ -56,15 +67,16 @@ function buildHourArrays(
 }
 
 /**
- * Merges `fetched` into `history`, prunes the hours that no tier shows, and scores the rest.
+ * Merges `fetched` into `storedHistory`, prunes the hours that no tier shows, and scores the rest.
  * Returns null if `fetched` has no complete hour from the current one on.
  */
 export function buildNetworkHours(
   network: Network,
-  history: WeatherHistory | undefined,
+  storedHistory: WeatherHistory | undefined,
   fetched: LocationWeather,
   nowMs: number,
 ): NetworkHours | null {
+  const history = validateHistory(storedHistory, nowMs);
   const merged = mergeWeather(history, fetched, nowMs);
   if (!merged) {
     return null;

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NetworkDetailScreen } from '../screens/NetworkDetailScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useTheme, type Theme } from '../styles/theme';
 import { TabNavigator } from './TabNavigator';
@@ -33,6 +34,8 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NetworkDetail" component={NetworkDetailScreen} />
+        {/* A native modal would cover the toasts, which the root view draws. */}
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

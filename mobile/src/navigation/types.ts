@@ -1,12 +1,18 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { LocalTime } from '@treadcast/common';
+import type { LocalTime, NetworkSummary } from '@treadcast/common';
 
 export interface NetworkDetailParams {
   networkId: string;
   /** The hour that the chart opens at. */
   time?: LocalTime;
   distanceKm?: number | null;
+}
+
+/** The action that needed Pro. The Paywall completes it after a purchase or a restore. */
+export interface PaywallParams {
+  networkToWatch?: NetworkSummary;
+  nextRoute?: RootRoute;
 }
 
 export type TabParamList = {
@@ -16,8 +22,13 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   NetworkDetail: NetworkDetailParams;
+  Paywall: PaywallParams | undefined;
   Settings: undefined;
 };
+
+export type RootRoute = {
+  [Name in keyof RootStackParamList]: { name: Name; params?: RootStackParamList[Name] };
+}[keyof RootStackParamList];
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -7,19 +7,19 @@ const STORAGE_KEY = 'pushInstallId';
 
 let pendingInstallId: Promise<string> | null = null;
 
-async function readOrCreateInstallId(): Promise<string> {
-  const storedId = await readRecord(STORAGE_KEY, z.uuid());
-  if (storedId) {
-    return storedId;
+export async function readOrCreateUuid(key: string): Promise<string> {
+  const storedUuid = await readRecord(key, z.uuid());
+  if (storedUuid) {
+    return storedUuid;
   }
-  const installId = generateUuid();
-  await writeRecord(STORAGE_KEY, installId);
-  return installId;
+  const uuid = generateUuid();
+  await writeRecord(key, uuid);
+  return uuid;
 }
 
 /** The bearer credential. Concurrent calls share one read, so that they can't create two ids. */
 export function getInstallId(): Promise<string> {
-  pendingInstallId ??= readOrCreateInstallId().finally(() => {
+  pendingInstallId ??= readOrCreateUuid(STORAGE_KEY).finally(() => {
     pendingInstallId = null;
   });
   return pendingInstallId;

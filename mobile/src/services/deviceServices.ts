@@ -5,16 +5,25 @@ import type { AppConfig } from './appConfig';
 import { createCrashReporter } from './crashReporter';
 import { deviceLocationService } from './location/deviceLocationService';
 import { GoogleNetworkMap } from './map/GoogleNetworkMap';
+import { createNotifeeNotifier } from './push/notifeeNotifier';
+import { OutboxPushService } from './push/OutboxPushService';
 import type { Services } from './types';
+import { nativeWidgetBridge } from './widgetBridge/nativeWidgetBridge';
 
 export function createDeviceServices({ apiUrl, hasMapsKey, supportEmail }: AppConfig): Services {
+  const http = axios.create({ baseURL: apiUrl ?? undefined });
+  const crashReporter = createCrashReporter();
+  const notifier = createNotifeeNotifier();
   return {
-    http: axios.create({ baseURL: apiUrl ?? undefined }),
+    http,
     clock: systemClock,
-    crashReporter: createCrashReporter(),
+    crashReporter,
     locale: { getCountry, getTimeZone, uses24HourClock },
     location: deviceLocationService,
     NetworkMap: hasMapsKey ? GoogleNetworkMap : null,
+    notifier,
+    push: new OutboxPushService({ http, crashReporter, notifier }),
     supportEmail,
+    widgetBridge: nativeWidgetBridge,
   };
 }

@@ -3,6 +3,8 @@ import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 import type { LocationService } from './location/types';
 import type { NetworkMapProps } from './map/types';
+import type { Notifier, PushService } from './push/types';
+import type { WidgetBridge } from './widgetBridge/types';
 
 export interface CrashReporter {
   recordError(error: Error): void;
@@ -25,5 +27,8 @@ export interface Services {
   location: LocationService;
   /** Null in a build without a Google Maps key. */
   NetworkMap: ComponentType<NetworkMapProps> | null;
+  notifier: Notifier;
+  push: PushService;
   supportEmail: string | null;
+  widgetBridge: WidgetBridge;
 }

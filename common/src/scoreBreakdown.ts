@@ -22,16 +22,14 @@ const CAP_LABELS: Partial<Record<SurfaceState, string>> = {
 export function getScoreBreakdown(point: ExplainedPoint): BreakdownLine[] {
   const termSum = MAX_SCORE - point.rainPenalty + point.dryingBonus - point.coldPenalty;
   const uncappedScore = Math.max(0, termSum);
+  const capLabel = CAP_LABELS[point.surfaceState];
   const lines = [
     { label: 'Dry trail', value: MAX_SCORE },
-    { label: 'Recent rain', value: -point.rainPenalty },
+    { label: capLabel ? 'Recent rain or snow' : 'Recent rain', value: -point.rainPenalty },
     { label: 'Sun, wind and warmth', value: point.dryingBonus },
     { label: 'Cold ground dries slowly', value: -point.coldPenalty },
     { label: 'Scores stop at 0', value: uncappedScore - termSum },
-    {
-      label: CAP_LABELS[point.surfaceState] ?? 'Trail surface',
-      value: point.score - uncappedScore,
-    },
+    { label: capLabel ?? 'Trail surface', value: point.score - uncappedScore },
   ];
   return lines.filter(line => line.value !== 0);
 }

@@ -81,7 +81,11 @@ export function buildNetworkHours(
   if (!merged) {
     return null;
   }
-  const snowDepthM = fetched.snowDepthM[(merged.startMs - fetched.startMs) / HOUR_MS] ?? null;
+  // If the first hour has no depth, a later depth counts some snow twice, which is safer than none.
+  const snowDepthM =
+    fetched.snowDepthM.find(
+      (depthM, index) => depthM !== null && fetched.startMs + index * HOUR_MS >= merged.startMs,
+    ) ?? null;
   const mergedState = history?.initialState ?? createInitialState(merged.series, snowDepthM);
 
   // The state advances over the pruned hours, so that pruning never changes a score.

@@ -7,11 +7,14 @@ import { SystemAppearance } from './components/app/SystemAppearance';
 import { Toast } from './components/common/Toast';
 import { createQueryClient } from './lib/queryClient';
 import { RootNavigator } from './navigation/RootNavigator';
+import { OnboardingScreen } from './screens/OnboardingScreen';
 import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
+import { useSettingsStore } from './stores/settingsStore';
 
 export function App({ services }: { services: Services }) {
   const [queryClient] = useState(createQueryClient);
+  const hasCompletedOnboarding = useSettingsStore(settings => settings.hasCompletedOnboarding);
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
@@ -19,7 +22,7 @@ export function App({ services }: { services: Services }) {
           <SafeAreaProvider>
             <HydrationGate>
               <SystemAppearance />
-              <RootNavigator />
+              {hasCompletedOnboarding ? <RootNavigator /> : <OnboardingScreen />}
               <Toast />
             </HydrationGate>
           </SafeAreaProvider>

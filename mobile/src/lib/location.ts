@@ -44,3 +44,11 @@ export function useSearchCenter(): SearchCenter {
     locateDevice: refetch,
   };
 }
+
+/** Completes "Within 25 mi of". */
+export function describeCenter({ isSelected, deviceStatus }: SearchCenter): string {
+  if (isSelected) {
+    return 'the spot you picked';
+  }
+  return deviceStatus === 'unavailable' ? 'your last known location' : 'you';
+}

@@ -7,6 +7,7 @@ interface ApiQueryOptions<T> {
   fetchData(): Promise<T>;
   /** Its result is displayed until `fetchData` first succeeds. */
   readCache?(): Promise<T | null>;
+  staleTime?: number;
 }
 
 export interface ApiQuery<T> {
@@ -24,9 +25,11 @@ export function useApiQuery<T>({
   queryKey,
   fetchData,
   readCache,
+  ...queryOptions
 }: ApiQueryOptions<T>): ApiQuery<T> {
   const isOnline = useIsOnline();
   const { data, error, isFetching, refetch } = useQuery({
+    ...queryOptions,
     queryKey,
     async queryFn({ client }) {
       if (readCache && client.getQueryData(queryKey) === undefined) {

@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NetworkDetailScreen } from '../screens/NetworkDetailScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
+import { RoundupScreen } from '../screens/RoundupScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { useTheme, type Theme } from '../styles/theme';
 import { TabNavigator } from './TabNavigator';
@@ -36,6 +37,7 @@ export function RootNavigator() {
         <Stack.Screen name="NetworkDetail" component={NetworkDetailScreen} />
         {/* A native modal would cover the toasts, which the root view draws. */}
         <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="Roundup" component={RoundupScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTier } from '../hooks/useTier';
 import { NearbyScreen } from '../screens/NearbyScreen';
+import { PlannerScreen } from '../screens/PlannerScreen';
 import { useTheme } from '../styles/theme';
 import type { TabParamList } from './types';
 
@@ -13,6 +16,7 @@ function createIconRenderer(Icon: LucideIcon) {
 
 export function TabNavigator() {
   const { tw, colors } = useTheme();
+  const tier = useTier();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -27,6 +31,23 @@ export function TabNavigator() {
         name="Nearby"
         component={NearbyScreen}
         options={{ tabBarIcon: createIconRenderer(MapPin) }}
+      />
+      <Tab.Screen
+        name="Planner"
+        component={PlannerScreen}
+        options={{ tabBarIcon: createIconRenderer(CalendarDays) }}
+        listeners={({ navigation }) => ({
+          tabPress(event) {
+            if (tier === 'free') {
+              event.preventDefault();
+              navigation
+                .getParent()
+                ?.navigate('Paywall', {
+                  nextRoute: { name: 'Tabs', params: { screen: 'Planner' } },
+                });
+            }
+          },
+        })}
       />
     </Tab.Navigator>
   );

@@ -17,12 +17,14 @@ export interface PaywallParams {
 
 export type TabParamList = {
   Nearby: undefined;
+  Planner: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   NetworkDetail: NetworkDetailParams;
   Paywall: PaywallParams | undefined;
+  Roundup: undefined;
   Settings: undefined;
 };
 

@@ -1,6 +1,6 @@
 import { convertRadiusToKm, getDistanceUnit } from '@treadcast/common';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { useSearchCenter, type SearchCenter } from '../../lib/location';
+import { describeCenter, useSearchCenter } from '../../lib/location';
 import { useCachedNetworks, useNearbyNetworks } from '../../lib/networks';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { useTheme } from '../../styles/theme';
@@ -12,13 +12,6 @@ import { ListNotices } from './ListNotices';
 import { NearbyEmptyState } from './NearbyEmptyState';
 import { NearbyMap } from './NearbyMap';
 import { NetworkSummaryList } from './NetworkSummaryList';
-
-function describeCenter({ isSelected, deviceStatus }: SearchCenter): string {
-  if (isSelected) {
-    return 'the spot you picked';
-  }
-  return deviceStatus === 'unavailable' ? 'your last known location' : 'you';
-}
 
 export function NearbyList({ selection }: { selection: NetworkSelection }) {
   const { tw } = useTheme();

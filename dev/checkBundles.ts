@@ -21,6 +21,7 @@ function listBundledModules(platform: string, outputDirectory: string): string[]
       '--minify=false',
       `--bundle-output=${join(outputDirectory, `${platform}.js`)}`,
       `--sourcemap-output=${sourceMapPath}`,
+      `--assets-dest=${outputDirectory}`,
     ],
     { cwd: new URL('../mobile', import.meta.url), stdio: ['ignore', 'ignore', 'inherit'] },
   );

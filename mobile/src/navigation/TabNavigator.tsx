@@ -40,11 +40,9 @@ export function TabNavigator() {
           tabPress(event) {
             if (tier === 'free') {
               event.preventDefault();
-              navigation
-                .getParent()
-                ?.navigate('Paywall', {
-                  nextRoute: { name: 'Tabs', params: { screen: 'Planner' } },
-                });
+              navigation.getParent()?.navigate('Paywall', {
+                nextRoute: { name: 'Tabs', params: { screen: 'Planner' } },
+              });
             }
           },
         })}

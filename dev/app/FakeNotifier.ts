@@ -5,8 +5,8 @@ export class FakeNotifier implements Notifier {
   permission: NotificationPermission = 'granted';
   /** The answer to the prompt, which is shown only while `permission` is `undetermined`. */
   promptResult: NotificationPermission = 'granted';
-  initialUrl: string | null = null;
   readonly displayedMessages: PushMessage[] = [];
+  private pendingUrl: string | null = null;
   private pressListener: ((url: string) => void) | null = null;
 
   async getPermission() {
@@ -24,20 +24,19 @@ export class FakeNotifier implements Notifier {
     this.displayedMessages.push(message);
   }
 
-  async consumeInitialUrl() {
-    const { initialUrl } = this;
-    this.initialUrl = null;
-    return initialUrl;
-  }
-
   onPress(listener: (url: string) => void) {
     this.pressListener = listener;
+    if (this.pendingUrl !== null) {
+      listener(this.pendingUrl);
+      this.pendingUrl = null;
+    }
     return () => {
       this.pressListener = null;
     };
   }
 
   pressNotification({ url }: Pick<PushMessage, 'url'>): void {
+    this.pendingUrl = this.pressListener ? null : url;
     this.pressListener?.(url);
   }
 }

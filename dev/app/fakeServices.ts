@@ -1,6 +1,8 @@
 import type { Services } from '@treadcast/mobile/src/services/types';
 import axios from 'axios';
 import { FakeClock } from '../FakeClock';
+import { FakeBackgroundScheduler } from './FakeBackgroundScheduler';
+import { FakeBillingService } from './FakeBillingService';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeLocaleService } from './FakeLocaleService';
 import { FakeLocationService } from './FakeLocationService';
@@ -15,7 +17,10 @@ export function createFakeServices(apiUrl: string) {
   const crashReporter = new FakeCrashReporter();
   const notifier = new FakeNotifier();
   return {
+    apiUrl,
     http,
+    backgroundScheduler: new FakeBackgroundScheduler(),
+    billing: new FakeBillingService(http),
     clock: new FakeClock(),
     crashReporter,
     locale: new FakeLocaleService(),

@@ -5,6 +5,7 @@ import { createDeviceServices } from '@treadcast/mobile/src/services/deviceServi
 import { NativeModules } from 'react-native';
 import { FakeClock } from '../FakeClock';
 import { DEV_API_PORT } from '../ports';
+import { FakeBillingService } from './FakeBillingService';
 import { followDevClock } from './followDevClock';
 
 // The dev API runs on the same host as the Metro server that sent this bundle.
@@ -15,4 +16,4 @@ const deviceServices = createDeviceServices({ ...readAppConfig(), apiUrl });
 const clock = new FakeClock();
 void followDevClock(deviceServices.http, clock);
 
-registerApp({ ...deviceServices, clock });
+registerApp({ ...deviceServices, clock, billing: new FakeBillingService(deviceServices.http) });

@@ -2,19 +2,22 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppContent } from './components/app/AppContent';
 import { HydrationGate } from './components/app/HydrationGate';
 import { SystemAppearance } from './components/app/SystemAppearance';
 import { Toast } from './components/common/Toast';
 import { createQueryClient } from './lib/queryClient';
-import { RootNavigator } from './navigation/RootNavigator';
-import { OnboardingScreen } from './screens/OnboardingScreen';
 import { ServicesContext } from './services/ServicesContext';
 import type { Services } from './services/types';
-import { useSettingsStore } from './stores/settingsStore';
 
-export function App({ services }: { services: Services }) {
+export interface AppProps {
+  services: Services;
+  /** The link that opened the window on iOS, where `Linking.getInitialURL` doesn't have it. */
+  initialUrl?: string;
+}
+
+export function App({ services, initialUrl }: AppProps) {
   const [queryClient] = useState(createQueryClient);
-  const hasCompletedOnboarding = useSettingsStore(settings => settings.hasCompletedOnboarding);
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
@@ -22,7 +25,7 @@ export function App({ services }: { services: Services }) {
           <SafeAreaProvider>
             <HydrationGate>
               <SystemAppearance />
-              {hasCompletedOnboarding ? <RootNavigator /> : <OnboardingScreen />}
+              <AppContent initialUrl={initialUrl} />
               <Toast />
             </HydrationGate>
           </SafeAreaProvider>

@@ -1,8 +1,14 @@
 import { AppRegistry } from 'react-native';
-import { App } from './App';
+import { App, type AppProps } from './App';
+import { registerBackgroundSync } from './lib/backgroundSync';
 import type { Services } from './services/types';
 
-/** Registers the root component under the name that the native projects start. */
+/** Registers the background task, and the root component that the native projects start. */
 export function registerApp(services: Services): void {
-  AppRegistry.registerComponent('Treadcast', () => () => <App services={services} />);
+  function Root({ initialUrl }: Pick<AppProps, 'initialUrl'>) {
+    return <App services={services} initialUrl={initialUrl} />;
+  }
+
+  registerBackgroundSync(services);
+  AppRegistry.registerComponent('Treadcast', () => Root);
 }

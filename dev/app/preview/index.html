@@ -9,6 +9,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./previewEntry.tsx"></script>
+    <script type="module" src="./previewEntry.ts"></script>
   </body>
 </html>

@@ -2,7 +2,9 @@ import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { createFakeServices } from '@treadcast/dev/app/fakeServices';
 import AxiosMockAdapter from 'axios-mock-adapter';
 import { App } from '../../src/App';
+import { registerBackgroundSync } from '../../src/lib/backgroundSync';
 import { updateSettings } from '../../src/stores/settingsStore';
+import { mockAccountApi } from './accountApi';
 import { buildNetworkSummary, buildReading, NOW_MS } from './builders';
 import { reloadStores } from './device';
 
@@ -11,19 +13,20 @@ export function createTestContext() {
   const services = createFakeServices('http://127.0.0.1');
   services.clock.setTime(NOW_MS);
   updateSettings({ hasCompletedOnboarding: true });
+  registerBackgroundSync(services);
 
   const api = new AxiosMockAdapter(services.http);
   api.onGet('/networks').reply(200, { networks: [buildNetworkSummary()], isOutsideRadius: false });
   api.onGet('/networks/bent-creek/reading').reply(200, buildReading());
-  return { services, api };
+  return { services, api, account: mockAccountApi(api) };
 }
 
 export function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-export async function renderApp({ services } = createTestContext()) {
-  render(<App services={services} />);
+export async function renderApp({ services, initialUrl } = createTestContext()) {
+  render(<App services={services} initialUrl={initialUrl} />);
   await advanceTime(0);
 }
 

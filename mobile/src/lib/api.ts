@@ -1,9 +1,12 @@
 import { errorResponseSchema } from '@treadcast/common';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { getInstallId } from '../offline/installId';
 import type { Services } from '../services/types';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+
+/** The body of a 204 response. It rejects the page that a captive portal sends with status 200. */
+export const emptyBodySchema = z.literal('').nullish();
 
 interface ApiRequest<T> {
   method: 'GET' | 'PUT' | 'POST' | 'DELETE';

@@ -9,8 +9,9 @@ import {
 } from '../offline/readingCache';
 import { useServices } from '../services/ServicesContext';
 import type { Services } from '../services/types';
-import { getWatchedIds } from '../stores/watchStore';
+import { getWatchedIds, updateWatchConditions } from '../stores/watchStore';
 import { clampReading } from '../utils/clampReading';
+import { summarizeReading } from '../utils/summarizeReading';
 import { callApi } from './api';
 import { useApiQuery, type ApiQuery } from './useApiQuery';
 
@@ -24,6 +25,7 @@ export async function fetchReading(services: Services, networkId: string): Promi
     id: networkId,
     responseSchema: readingSchema,
   });
+  updateWatchConditions(summarizeReading(reading));
   // Full storage must not hide a reading that was fetched.
   await writeCachedReading(reading)
     .finally(() => pruneCachedReadings(getWatchedIds(), services.clock.now()))

@@ -4,11 +4,15 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { NetworkDetailScreen } from '../screens/NetworkDetailScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { RoundupScreen } from '../screens/RoundupScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { WatchSelectionScreen } from '../screens/WatchSelectionScreen';
+import { WatchSummaryScreen } from '../screens/WatchSummaryScreen';
 import { useTheme, type Theme } from '../styles/theme';
+import { NavigationTriggers } from './NavigationTriggers';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -29,9 +33,10 @@ function buildNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
   };
 }
 
-export function RootNavigator() {
+export function RootNavigator({ initialUrl }: { initialUrl?: string }) {
+  const [isReady, setIsReady] = useState(false);
   return (
-    <NavigationContainer theme={buildNavigationTheme(useTheme())}>
+    <NavigationContainer onReady={() => setIsReady(true)} theme={buildNavigationTheme(useTheme())}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="NetworkDetail" component={NetworkDetailScreen} />
@@ -39,7 +44,10 @@ export function RootNavigator() {
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Roundup" component={RoundupScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="WatchSelection" component={WatchSelectionScreen} />
+        <Stack.Screen name="WatchSummary" component={WatchSummaryScreen} />
       </Stack.Navigator>
+      {isReady && <NavigationTriggers initialUrl={initialUrl} />}
     </NavigationContainer>
   );
 }

@@ -1,12 +1,18 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTier } from '../hooks/useTier';
 import { NearbyScreen } from '../screens/NearbyScreen';
 import { PlannerScreen } from '../screens/PlannerScreen';
+import { WatchedScreen } from '../screens/WatchedScreen';
 import { useTheme } from '../styles/theme';
 import type { TabParamList } from './types';
+
+/** The default of 49 points fits only a 10-point label. */
+const TAB_BAR_HEIGHT = 58;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -17,11 +23,13 @@ function createIconRenderer(Icon: LucideIcon) {
 export function TabNavigator() {
   const { tw, colors } = useTheme();
   const tier = useTier();
+  const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.muted,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         tabBarLabelStyle: tw`font-strong text-[12px]`,
         // The bar's height is fixed, as in the system's own apps.
         tabBarAllowFontScaling: false,
@@ -31,6 +39,11 @@ export function TabNavigator() {
         name="Nearby"
         component={NearbyScreen}
         options={{ tabBarIcon: createIconRenderer(MapPin) }}
+      />
+      <Tab.Screen
+        name="Watched"
+        component={WatchedScreen}
+        options={{ tabBarIcon: createIconRenderer(Bell) }}
       />
       <Tab.Screen
         name="Planner"

@@ -17,6 +17,7 @@ export interface PaywallParams {
 
 export type TabParamList = {
   Nearby: undefined;
+  Watched: undefined;
   Planner: undefined;
 };
 
@@ -26,6 +27,8 @@ export type RootStackParamList = {
   Paywall: PaywallParams | undefined;
   Roundup: undefined;
   Settings: undefined;
+  WatchSelection: undefined;
+  WatchSummary: undefined;
 };
 
 export type RootRoute = {

@@ -2,6 +2,8 @@ import { systemClock } from '@treadcast/common';
 import axios from 'axios';
 import { getCountry, getTimeZone, uses24HourClock } from 'react-native-localize';
 import type { AppConfig } from './appConfig';
+import { backgroundFetchScheduler } from './background/backgroundFetchScheduler';
+import { unavailableBillingService } from './billing/unavailableBillingService';
 import { createCrashReporter } from './crashReporter';
 import { deviceLocationService } from './location/deviceLocationService';
 import { GoogleNetworkMap } from './map/GoogleNetworkMap';
@@ -15,7 +17,10 @@ export function createDeviceServices({ apiUrl, hasMapsKey, supportEmail }: AppCo
   const crashReporter = createCrashReporter();
   const notifier = createNotifeeNotifier();
   return {
+    apiUrl,
     http,
+    backgroundScheduler: backgroundFetchScheduler,
+    billing: unavailableBillingService,
     clock: systemClock,
     crashReporter,
     locale: { getCountry, getTimeZone, uses24HourClock },

@@ -1,6 +1,8 @@
 import type { Clock } from '@treadcast/common';
 import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
+import type { BackgroundScheduler } from './background/types';
+import type { BillingService } from './billing/types';
 import type { LocationService } from './location/types';
 import type { NetworkMapProps } from './map/types';
 import type { Notifier, PushService } from './push/types';
@@ -19,8 +21,12 @@ export interface LocaleService {
 
 /** Everything outside the app. Each entry point constructs these and passes them to `App`. */
 export interface Services {
-  /** Has the API's address as its `baseURL`. Only `callApi` uses it. */
+  /** Null in a build without a valid `API_URL`. */
+  apiUrl: string | null;
+  /** Has `apiUrl` as its `baseURL`. Only `callApi` uses it. */
   http: AxiosInstance;
+  backgroundScheduler: BackgroundScheduler;
+  billing: BillingService;
   clock: Clock;
   crashReporter: CrashReporter;
   locale: LocaleService;

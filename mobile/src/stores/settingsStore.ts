@@ -1,6 +1,7 @@
-import { CLOCK_FORMATS, RADIUS_OPTIONS, UNIT_SYSTEMS } from '@treadcast/common';
+import { alertFlagsSchema, CLOCK_FORMATS, RADIUS_OPTIONS, UNIT_SYSTEMS } from '@treadcast/common';
 import { z } from 'zod';
 import type { LocaleService } from '../services/types';
+import { DEFAULT_ALERT_FLAGS } from '../utils/watchEdits';
 import { createPersistedStore } from './createPersistedStore';
 
 const settingsSchema = z.object({
@@ -9,6 +10,8 @@ const settingsSchema = z.object({
   clock: z.enum(CLOCK_FORMATS),
   radius: z.literal(RADIUS_OPTIONS),
   appearance: z.enum(['system', 'light', 'dark']),
+  enabledAlerts: alertFlagsSchema,
+  roundupEnabled: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -18,6 +21,8 @@ export const useSettingsStore = createPersistedStore('settings', settingsSchema,
   clock: '12h',
   radius: 25,
   appearance: 'system',
+  enabledAlerts: DEFAULT_ALERT_FLAGS,
+  roundupEnabled: true,
 });
 
 export function updateSettings(changes: Partial<Settings>): void {

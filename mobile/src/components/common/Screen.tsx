@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
 /** The header doesn't scroll, so at full scale a long title would fill a small screen. */
-const MAX_HEADER_FONT_SCALE = 1.3;
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 interface ScreenProps {
   title: string;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { callApi } from '../../lib/api';
 import { readOrCreateUuid } from '../../offline/installId';
 import { readRecord, writeRecord } from '../../offline/storage';
-import { createSerialQueue } from '../../utils/createSerialQueue';
+import { serializeTask } from '../../utils/serializeTask';
 import type { Services } from '../types';
 import type { MessageHandler, PushService } from './types';
 
@@ -14,7 +14,7 @@ const LAST_MESSAGE_ID_KEY = 'lastMessageId';
 export class OutboxPushService implements PushService {
   private readonly handlers = new Set<MessageHandler>();
   /** Concurrent polls would read the same last id, and deliver a message twice. */
-  private readonly enqueuePoll = createSerialQueue();
+  private readonly runPoll = serializeTask(() => this.deliverNewMessages());
 
   constructor(private readonly services: Pick<Services, 'http' | 'crashReporter' | 'notifier'>) {}
 
@@ -30,18 +30,7 @@ export class OutboxPushService implements PushService {
   }
 
   pollMessages() {
-    return this.enqueuePoll(async () => {
-      const { notifications } = await callApi(this.services, {
-        method: 'GET',
-        route: '/notifications',
-        query: { after: (await readRecord(LAST_MESSAGE_ID_KEY, z.int())) ?? 0 },
-        responseSchema: notificationListSchema,
-      });
-      for (const message of notifications) {
-        await this.deliverMessage(message);
-        await writeRecord(LAST_MESSAGE_ID_KEY, message.id);
-      }
-    });
+    return this.runPoll(this);
   }
 
   permission() {
@@ -54,5 +43,18 @@ export class OutboxPushService implements PushService {
 
   protected async deliverMessage(message: PushMessage): Promise<void> {
     await Promise.all([...this.handlers].map(handler => handler(message)));
+  }
+
+  private async deliverNewMessages(): Promise<void> {
+    const { notifications } = await callApi(this.services, {
+      method: 'GET',
+      route: '/notifications',
+      query: { after: (await readRecord(LAST_MESSAGE_ID_KEY, z.int())) ?? 0 },
+      responseSchema: notificationListSchema,
+    });
+    for (const message of notifications) {
+      await this.deliverMessage(message);
+      await writeRecord(LAST_MESSAGE_ID_KEY, message.id);
+    }
   }
 }

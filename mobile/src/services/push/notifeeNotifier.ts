@@ -40,6 +40,11 @@ async function requestPermission(): Promise<NotificationPermission> {
   return getPermission();
 }
 
+/** On Android, notifee renders titles and bodies as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+}
+
 async function displayMessage({ id, type, title, body, url }: PushMessage): Promise<void> {
   const channelId = await notifee.createChannel({
     id: type,
@@ -49,39 +54,42 @@ async function displayMessage({ id, type, title, body, url }: PushMessage): Prom
   });
   await notifee.displayNotification({
     id: String(id),
-    title,
-    body,
+    title: escapeText(title),
+    body: escapeText(body),
     data: { url },
     android: {
       channelId,
       smallIcon: 'ic_notification',
       pressAction: { id: 'default' },
       showTimestamp: true,
-      style: { type: AndroidStyle.BIGTEXT, text: body },
+      style: { type: AndroidStyle.BIGTEXT, text: escapeText(body) },
     },
     ios: { sound: 'default' },
   });
-}
-
-function getNotificationUrl(notification: Notification | undefined): string | null {
-  const url = notification?.data?.url;
-  return typeof url === 'string' ? url : null;
 }
 
 /** Call it at the entry's module scope, since a press can arrive before any component mounts. */
 export function createNotifeeNotifier(): Notifier {
   let pressListener: ((url: string) => void) | null = null;
   let pendingUrl: string | null = null;
+  // Android reports one press both as an event and as the initial notification.
+  const pressedIds = new Set<Notification['id']>();
 
-  async function handleEvent({ type, detail }: Event) {
-    const url = getNotificationUrl(detail.notification);
-    if (type !== EventType.PRESS || url === null) {
+  function handlePress({ id, data }: Notification) {
+    if (typeof data?.url !== 'string' || pressedIds.has(id)) {
       return;
     }
+    pressedIds.add(id);
     if (pressListener) {
-      pressListener(url);
+      pressListener(data.url);
     } else {
-      pendingUrl = url;
+      pendingUrl = data.url;
+    }
+  }
+
+  async function handleEvent({ type, detail }: Event) {
+    if (type === EventType.PRESS && detail.notification) {
+      handlePress(detail.notification);
     }
   }
 
@@ -92,15 +100,18 @@ export function createNotifeeNotifier(): Notifier {
     getPermission,
     requestPermission,
     displayMessage,
-    async consumeInitialUrl() {
-      // On iOS, the press that launches the app arrives as an event.
-      const initial = Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
-      const url = pendingUrl ?? getNotificationUrl(initial?.notification);
-      pendingUrl = null;
-      return url;
-    },
     onPress(listener) {
       pressListener = listener;
+      if (pendingUrl !== null) {
+        listener(pendingUrl);
+        pendingUrl = null;
+      }
+      // On iOS, the press that launches the app always arrives as an event.
+      if (Platform.OS === 'android') {
+        void notifee
+          .getInitialNotification()
+          .then(initial => initial && handlePress(initial.notification));
+      }
       return () => {
         pressListener = null;
       };

@@ -25,8 +25,6 @@ export interface Notifier {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   displayMessage(message: PushMessage): Promise<void>;
-  /** The URL of a notification that was pressed before `onPress` had a listener. */
-  consumeInitialUrl(): Promise<string | null>;
-  /** Returns a function that unsubscribes `listener`. */
+  /** Also reports the press that launched the app. Returns a function that unsubscribes. */
   onPress(listener: (url: string) => void): () => void;
 }

@@ -1,0 +1,18 @@
+import type { WatchList } from '@treadcast/common';
+import { useMemo } from 'react';
+import { useWatchStore } from '../stores/watchStore';
+import { buildOptimisticList } from '../utils/watchEdits';
+import { useTier } from './useTier';
+
+/** The watches as the rider sees them: with pending edits applied, and muted by the tier. */
+export function useWatchList(): WatchList {
+  const state = useWatchStore();
+  const tier = useTier();
+  return useMemo(() => buildOptimisticList(state, tier), [state, tier]);
+}
+
+export function useHasPendingEdit(networkId: string): boolean {
+  return useWatchStore(state =>
+    state.pendingEdits.some(edit => edit.watch.networkId === networkId),
+  );
+}

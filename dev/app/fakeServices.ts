@@ -28,6 +28,7 @@ export function createFakeServices(apiUrl: string) {
     NetworkMap: FakeNetworkMap,
     notifier,
     push: new FakePushService({ http, crashReporter, notifier }),
+    setColorScheme: () => undefined,
     supportEmail: 'support@treadcast.example',
     widgetBridge: new FakeWidgetBridge(),
   } satisfies Services;

@@ -1,6 +1,7 @@
 import { dayPlanSchema, type Coordinates, type DayPlan } from '@treadcast/common';
 import { useServices } from '../services/ServicesContext';
 import { callApi } from './api';
+import { syncInstallation } from './installation';
 import { useApiQuery, type ApiQuery } from './useApiQuery';
 
 export function useDayPlan(
@@ -24,7 +25,9 @@ export function useRoundup(): ApiQuery<DayPlan> {
     queryKey: ['plans', 'roundup'],
     // It depends on the watches and the area that the server holds, which can change at any time.
     staleTime: 0,
-    fetchData: () =>
-      callApi(services, { method: 'GET', route: '/roundup', responseSchema: dayPlanSchema }),
+    async fetchData() {
+      await syncInstallation(services);
+      return callApi(services, { method: 'GET', route: '/roundup', responseSchema: dayPlanSchema });
+    },
   });
 }

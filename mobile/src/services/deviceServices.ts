@@ -1,5 +1,6 @@
 import { systemClock } from '@treadcast/common';
 import axios from 'axios';
+import { Appearance } from 'react-native';
 import { getCountry, getTimeZone, uses24HourClock } from 'react-native-localize';
 import type { AppConfig } from './appConfig';
 import { backgroundFetchScheduler } from './background/backgroundFetchScheduler';
@@ -28,6 +29,7 @@ export function createDeviceServices({ apiUrl, hasMapsKey, supportEmail }: AppCo
     NetworkMap: hasMapsKey ? GoogleNetworkMap : null,
     notifier,
     push: new OutboxPushService({ http, crashReporter, notifier }),
+    setColorScheme: Appearance.setColorScheme,
     supportEmail,
     widgetBridge: nativeWidgetBridge,
   };

@@ -35,6 +35,8 @@ export interface Services {
   NetworkMap: ComponentType<NetworkMapProps> | null;
   notifier: Notifier;
   push: PushService;
+  /** Applies to the system's parts of the UI, such as the keyboard and the pickers. */
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   supportEmail: string | null;
   widgetBridge: WidgetBridge;
 }

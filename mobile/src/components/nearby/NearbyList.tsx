@@ -31,6 +31,8 @@ export function NearbyList({ selection }: { selection: NetworkSelection }) {
       isOffline={query.isOffline}
       selection={selection}
       refreshControl={refreshControl}
+      // On Android, clipping would detach the map and restart it.
+      removeClippedSubviews={false}
       ListHeaderComponentStyle={tw`gap-3`}
       ListHeaderComponent={
         <>

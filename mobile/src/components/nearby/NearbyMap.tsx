@@ -14,7 +14,7 @@ interface NearbyMapProps {
 }
 
 export function NearbyMap({ networks, searchCenter, onNetworkPress }: NearbyMapProps) {
-  const { tw } = useTheme();
+  const { tw, isDark } = useTheme();
   const { NetworkMap } = useServices();
   const nowMs = useNow();
   const { center, isSelected } = searchCenter;
@@ -24,6 +24,8 @@ export function NearbyMap({ networks, searchCenter, onNetworkPress }: NearbyMapP
   return (
     <View style={tw`h-52 overflow-hidden rounded-2xl border border-outline`} testID="nearby-map">
       <NetworkMap
+        // Android reads the color scheme only when it creates the map.
+        key={String(isDark)}
         region={fitMapRegion(center ? [center, ...networks] : [])}
         markers={networks.map(network => ({
           network,

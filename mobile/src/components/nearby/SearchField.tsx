@@ -12,7 +12,7 @@ interface SearchFieldProps {
 }
 
 export function SearchField({ value, onChange }: SearchFieldProps) {
-  const { tw, colors, isDark } = useTheme();
+  const { tw, colors } = useTheme();
   return (
     <View
       style={tw`mx-4 mb-3 flex-row items-center rounded-full border border-outline bg-surface pl-4`}
@@ -28,7 +28,6 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCorrect={false}
         enterKeyHint="search"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         style={tw`min-h-11 min-w-0 flex-1 px-2 py-2 font-body text-[16px] text-foreground`}
       />
       {value !== '' && <IconButton Icon={X} label="Clear search" onPress={() => onChange('')} />}

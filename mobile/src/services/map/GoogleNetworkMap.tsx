@@ -1,5 +1,6 @@
 import type { Boundary, Coordinates } from '@treadcast/common';
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import MapView, {
   Marker,
   Polygon,
@@ -88,6 +89,8 @@ export function GoogleNetworkMap({
           key={`${network.id}:${verdict}`}
           coordinate={toLatLng(network)}
           anchor={CENTER_ANCHOR}
+          // Android stops tracking by itself, whereas iOS would redraw each marker on every frame.
+          tracksViewChanges={Platform.OS === 'android'}
           accessibilityLabel={`${network.name}, ${formatVerdict(verdict)}`}
           onPress={() => onMarkerPress(network.id)}
         >

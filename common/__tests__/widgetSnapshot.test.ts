@@ -30,14 +30,6 @@ function createWatches(count) {
   return Array.from({ length: count }, (_, index) => createWatch(`N${index}`));
 }
 
-function createReading(readingModelTime, scores) {
-  const hourlyPoints = scores.map((score, index) => ({
-    time: toLocalTime(startMs + index * HOUR_MS, startTime),
-    score,
-  }));
-  return { modelTime: readingModelTime, hourlyPoints };
-}
-
 function getEntry(watches, timeMs = nowMs, clock = '12h') {
   return getWidgetEntryAt(buildWidgetSnapshot(watches, nowMs, clock), timeMs);
 }
@@ -90,22 +82,21 @@ describe('rows', () => {
   });
 
   test('after 72 hours there is no verdict, and the model time has its date', () => {
-    const watch = {
-      ...createWatch('Fruita'),
-      reading: createReading(modelTime, Array(241).fill(90)),
-    };
-    expect(getEntry([watch], nowMs + 30 * DAY_MS).rows[0]).toMatchObject({
+    expect(getEntry([createWatch('Fruita')], nowMs + 30 * DAY_MS).rows[0]).toMatchObject({
       verdict: null,
       verdictLabel: 'OUT OF DATE',
       modelTimeLabel: 'Model time Thu, Jan 7, 8:40 AM',
     });
   });
 
-  test.each([
-    ['conditions', createWatch('Fruita', { forecastScores: [90] })],
-    ['a reading', { ...createWatch('Fruita'), reading: createReading(modelTime, [90]) }],
-  ])('a row is out of date after the last score of %s', (_, watch) => {
-    expect(getEntry([watch], startMs + HOUR_MS).rows[0].verdictLabel).toBe('OUT OF DATE');
+  test('the last entry has no verdict if the forecast outlasts the snapshot', () => {
+    const watches = [createWatch('Fruita', { forecastStartTime: '2027-01-07T10:00:00-07:00' })];
+    expect(getEntry(watches, nowMs + 30 * DAY_MS).rows[0].verdict).toBeNull();
+  });
+
+  test('a row is out of date after its last score', () => {
+    const watches = [createWatch('Fruita', { forecastScores: [90] })];
+    expect(getEntry(watches, startMs + HOUR_MS).rows[0].verdictLabel).toBe('OUT OF DATE');
   });
 
   test('an hour without a score has no estimate', () => {
@@ -117,14 +108,6 @@ describe('rows', () => {
     expect(getEntry([{ ...createWatch('Fruita'), conditions: null }]).rows).toMatchObject([
       { name: 'Fruita', verdictLabel: 'NO ESTIMATE', modelTimeLabel: 'Tap to update' },
     ]);
-  });
-
-  test.each([
-    ['2027-01-07T09:05:00-07:00', 'SOFT'],
-    ['2027-01-07T06:40:00-07:00', 'PRIME'],
-  ])('the later model time wins against a reading from %s', (readingModelTime, expected) => {
-    const watch = { ...createWatch('Fruita'), reading: createReading(readingModelTime, [30]) };
-    expect(getEntry([watch]).rows[0].verdict).toBe(expected);
   });
 });
 

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 import { getScoreAt } from './currentScore.ts';
 import { formatDayTime, formatModelTime, type ClockFormat } from './formatTime.ts';
-import { findNextRideableTime } from './rideableTime.ts';
 import { verdictSchema } from './schemas/fields.ts';
 import { CONDITIONS_FORECAST_HOURS, type Conditions, type Network } from './schemas/network.ts';
-import type { Reading } from './schemas/reading.ts';
-import { DAY_MS, floorToHour, HOUR_MS, toLocalTime, toWallClock, type LocalTime } from './time.ts';
+import { DAY_MS, floorToHour, HOUR_MS, toLocalTime, toWallClock } from './time.ts';
 import { getVerdict, isRideable, VERDICT_LABELS, type Verdict } from './verdict.ts';
 
 /** The native readers ignore a snapshot of any other version. */
@@ -15,6 +13,7 @@ export const APP_URL_PREFIX = 'treadcast://';
 const MAX_ROW_COUNT = 4;
 /** Keeps the spoken summary under a minute. */
 const MAX_SUMMARY_NETWORK_COUNT = 10;
+const NO_ESTIMATE_LABEL = 'NO ESTIMATE';
 
 const widgetRowSchema = z.object({
   name: z.string(),
@@ -45,17 +44,6 @@ export interface WidgetWatch {
   network: Pick<Network, 'id' | 'name'>;
   muted: boolean;
   conditions: Conditions | null;
-  /** Used in place of `conditions`, unless those have the later model time. */
-  reading?: Pick<Reading, 'modelTime' | 'hourlyPoints'> | null;
-}
-
-interface WatchForecast {
-  network: WidgetWatch['network'];
-  modelTime: LocalTime | null;
-  nextRideableTime: LocalTime | null;
-  /** The end of the last hour that has a score. */
-  expiryTimeMs: number;
-  getScore(timeMs: number): number | null;
 }
 
 interface WatchStatus {
@@ -66,50 +54,14 @@ interface WatchStatus {
   rideableTimeText: string | null;
 }
 
-function selectForecast(
-  { network, conditions, reading }: WidgetWatch,
-  nowMs: number,
-  endMs: number,
-): WatchForecast {
-  const conditionsModelTimeMs = conditions ? Date.parse(conditions.modelTime) : -Infinity;
-  if (reading?.modelTime && Date.parse(reading.modelTime) >= conditionsModelTimeMs) {
-    const { modelTime, hourlyPoints } = reading;
-    const scoresByHour = new Map(hourlyPoints.map(point => [Date.parse(point.time), point.score]));
-    return {
-      network,
-      modelTime,
-      nextRideableTime: findNextRideableTime(hourlyPoints, nowMs),
-      expiryTimeMs: Math.min(endMs, Math.max(...scoresByHour.keys()) + HOUR_MS),
-      getScore: timeMs => scoresByHour.get(floorToHour(timeMs)) ?? null,
-    };
-  }
-  if (!conditions) {
-    return {
-      network,
-      modelTime: null,
-      nextRideableTime: null,
-      expiryTimeMs: endMs,
-      getScore: () => null,
-    };
-  }
-  const { modelTime, nextRideableTime, forecastStartTime, forecastScores } = conditions;
-  return {
-    network,
-    modelTime,
-    nextRideableTime,
-    expiryTimeMs: Math.min(endMs, Date.parse(forecastStartTime) + forecastScores.length * HOUR_MS),
-    getScore: timeMs => getScoreAt(conditions, timeMs),
-  };
-}
-
 /** `nowMs`, then each full hour and each local midnight up to `endMs`. */
-function listEntryTimes(forecasts: WatchForecast[], nowMs: number, endMs: number): number[] {
+function listEntryTimes(watches: WidgetWatch[], nowMs: number, endMs: number): number[] {
   const times = new Set([nowMs]);
   for (let hourMs = floorToHour(nowMs) + HOUR_MS; hourMs <= endMs; hourMs += HOUR_MS) {
     times.add(hourMs);
   }
   // Newfoundland's midnight is not a full UTC hour.
-  for (const modelTime of forecasts.flatMap(forecast => forecast.modelTime ?? [])) {
+  for (const modelTime of watches.flatMap(watch => watch.conditions?.modelTime ?? [])) {
     const elapsedDayMs = toWallClock(toLocalTime(endMs, modelTime)).getTime() % DAY_MS;
     for (let midnightMs = endMs - elapsedDayMs; midnightMs > nowMs; midnightMs -= DAY_MS) {
       times.add(midnightMs);
@@ -119,13 +71,25 @@ function listEntryTimes(forecasts: WatchForecast[], nowMs: number, endMs: number
 }
 
 function getWatchStatus(
-  { network, modelTime, nextRideableTime, expiryTimeMs, getScore }: WatchForecast,
+  { network, conditions }: WidgetWatch,
   timeMs: number,
+  endMs: number,
   clock: ClockFormat,
 ): WatchStatus {
-  const isExpired = timeMs >= expiryTimeMs;
-  const score = isExpired ? null : getScore(timeMs);
-  const noVerdictLabel = isExpired ? 'OUT OF DATE' : 'NO ESTIMATE';
+  if (!conditions) {
+    return {
+      network,
+      verdict: null,
+      verdictLabel: NO_ESTIMATE_LABEL,
+      modelTimeText: null,
+      rideableTimeText: null,
+    };
+  }
+  const { modelTime, nextRideableTime, forecastStartTime, forecastScores } = conditions;
+  const forecastEndMs = Date.parse(forecastStartTime) + forecastScores.length * HOUR_MS;
+  const isExpired = timeMs >= Math.min(forecastEndMs, endMs);
+  const score = isExpired ? null : getScoreAt(conditions, timeMs);
+  const noVerdictLabel = isExpired ? 'OUT OF DATE' : NO_ESTIMATE_LABEL;
   const verdict = score === null ? null : getVerdict(score);
   const isRideableLater =
     score !== null &&
@@ -136,7 +100,7 @@ function getWatchStatus(
     network,
     verdict,
     verdictLabel: verdict ? VERDICT_LABELS[verdict] : noVerdictLabel,
-    modelTimeText: modelTime && formatModelTime(modelTime, timeMs, clock),
+    modelTimeText: formatModelTime(modelTime, timeMs, clock),
     rideableTimeText: isRideableLater
       ? formatDayTime(nextRideableTime, toLocalTime(timeMs, nextRideableTime), clock)
       : null,
@@ -184,16 +148,14 @@ export function buildWidgetSnapshot(
   clock: ClockFormat,
 ): WidgetSnapshot {
   const endMs = floorToHour(nowMs) + CONDITIONS_FORECAST_HOURS * HOUR_MS;
-  const forecasts = [
+  const listedWatches = [
     ...watches.filter(({ muted }) => !muted),
     ...watches.filter(({ muted }) => muted),
-  ]
-    .slice(0, MAX_SUMMARY_NETWORK_COUNT)
-    .map(watch => selectForecast(watch, nowMs, endMs));
+  ].slice(0, MAX_SUMMARY_NETWORK_COUNT);
 
   const entries: WidgetEntry[] = [];
-  for (const timeMs of listEntryTimes(forecasts, nowMs, endMs)) {
-    const statuses = forecasts.map(forecast => getWatchStatus(forecast, timeMs, clock));
+  for (const timeMs of listEntryTimes(listedWatches, nowMs, endMs)) {
+    const statuses = listedWatches.map(watch => getWatchStatus(watch, timeMs, endMs, clock));
     const summary = formatSummary(statuses, watches.length);
     // `summary` contains every value of the rows, so an equal summary means an equal entry.
     if (summary !== entries[entries.length - 1]?.summary) {

@@ -1,10 +1,8 @@
-import { previewConfig } from '@treadcast/dev/previewConfig.ts';
-import { build, preview } from 'vite';
+import { serveBuiltPreview } from '@treadcast/dev/browser.ts';
 
-/** Builds the browser preview once, and serves it for all tests at PREVIEW_URL. */
+/** Serves one preview for all tests, at PREVIEW_URL. */
 export default async function servePreview() {
-  await build({ ...previewConfig, build: { minify: false } });
-  const server = await preview({ ...previewConfig, preview: { host: '127.0.0.1', port: 0 } });
-  process.env.PREVIEW_URL = server.resolvedUrls.local[0];
-  return () => server.close();
+  const preview = await serveBuiltPreview();
+  process.env.PREVIEW_URL = preview.url;
+  return preview.stop;
 }

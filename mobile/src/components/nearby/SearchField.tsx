@@ -20,7 +20,7 @@ export function SearchField({ value, onChange }: SearchFieldProps) {
       <Search size={20} color={colors.muted} />
       <TextInput
         aria-label="Search by name or town"
-        placeholder="Network or town"
+        placeholder="Name or town"
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}

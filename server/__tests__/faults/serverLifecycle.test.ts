@@ -49,6 +49,19 @@ test('SIGTERM cancels a weather request that hangs', async () => {
   expect(await server.stop('SIGTERM')).toBe(0);
 });
 
+test('a job that failed its last attempt is pruned', async () => {
+  const { pool } = deployment.database;
+  const countFailedJobs = async () =>
+    (await pool.query('SELECT FROM graphile_worker.jobs WHERE last_error IS NOT NULL')).rowCount;
+  await waitForFreshWeather(await deployment.startServer());
+  const { rows } = await pool.query("SELECT id FROM graphile_worker.add_job('unknown_task')");
+  await pool.query('SELECT graphile_worker.permanently_fail_jobs($1)', [[rows[0].id]]);
+  expect(await countFailedJobs()).toBe(1);
+
+  await pool.query("SELECT graphile_worker.add_job('prune_database')");
+  await waitUntil(async () => (await countFailedJobs()) === 0);
+});
+
 test('SIGTERM lets a request in progress finish, also if it is sent twice', async () => {
   const server = await deployment.startServer({ SERVER_ROLE: 'api' });
 

@@ -3,6 +3,7 @@ import { Logger as GraphileLogger, run, type JobHelpers, type TaskList } from 'g
 import type { ServerConfig } from '../config.ts';
 import { runIfUnlocked } from '../db/advisoryLock.ts';
 import { pruneDatabase } from '../db/pruning.ts';
+import { deleteFailedJobs } from './deleteFailedJobs.ts';
 import { refreshWeather, type RefreshDependencies } from './refreshWeather.ts';
 import { sendDueMessages, type MessageDependencies } from './sendDueMessages.ts';
 import { verifyPurchases } from './verifyPurchases.ts';
@@ -43,7 +44,10 @@ export async function startWorker(dependencies: WorkerDependencies) {
       logger.info(await sendDueMessages(dependencies, signal), 'Messages sent'),
     verify_purchases: () =>
       runIfUnlocked(pool, 'verify_purchases', () => verifyPurchases(dependencies, signal)),
-    prune_database: () => pruneDatabase(pool, clock.now()),
+    prune_database: async () => {
+      await pruneDatabase(pool, clock.now());
+      await deleteFailedJobs(pool);
+    },
   };
 
   const runner = await run({

@@ -1,6 +1,7 @@
 export * from './currentScore.ts';
 export * from './formatTime.ts';
 export * from './freshness.ts';
+export * from './heat.ts';
 export * from './plannerDates.ts';
 export * from './rideableTime.ts';
 export * from './schemas/entitlement.ts';

@@ -39,7 +39,12 @@ export function RootNavigator({ initialUrl }: { initialUrl?: string }) {
     <NavigationContainer onReady={() => setIsReady(true)} theme={buildNavigationTheme(useTheme())}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="NetworkDetail" component={NetworkDetailScreen} />
+        {/* From iOS 26 the back swipe covers the whole screen by default, and would take chart pans. */}
+        <Stack.Screen
+          name="NetworkDetail"
+          component={NetworkDetailScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         {/* A native modal would cover the toasts, which the root view draws. */}
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="Roundup" component={RoundupScreen} />

@@ -1,7 +1,6 @@
-import { VERDICT_MIN_SCORES, type Verdict } from '@treadcast/common';
+import { HOT_TEMP_C, VERDICT_MIN_SCORES, type Verdict } from '@treadcast/common';
 
 const MIN_WINDOW_HOURS = 2;
-const HOT_TEMP_C = 35;
 const WINDOW_VERDICTS = ['PRIME', 'RIDEABLE'] as const;
 
 export interface DayHour {

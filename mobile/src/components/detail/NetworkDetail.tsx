@@ -1,47 +1,45 @@
-import { findPointAt } from '@treadcast/common';
-import { useNow } from '../../hooks/useNow';
+import { useMemo } from 'react';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useReading } from '../../lib/readings';
 import type { NetworkDetailParams } from '../../navigation/types';
 import { useSettingsStore } from '../../stores/settingsStore';
-import { formatFreshness, formatNetworkLocation } from '../../utils/formatNetwork';
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
+import { formatNetworkLocation } from '../../utils/formatNetwork';
+import { buildTimeline } from '../../utils/timeline';
 import { RetryBanner } from '../common/RetryBanner';
 import { Screen } from '../common/Screen';
 import { ScrollContent } from '../common/ScrollContent';
-import { VerdictBadge } from '../network/VerdictBadge';
+import { WatchButton } from '../watch/WatchButton';
+import { DetailEmptyState, isUnknownNetworkError } from './DetailEmptyState';
+import { DetailFooter } from './DetailFooter';
+import { ReadingContent } from './ReadingContent';
 
 interface NetworkDetailProps extends NetworkDetailParams {
   onBack?(): void;
 }
 
-export function NetworkDetail({ networkId, distanceKm = null, onBack }: NetworkDetailProps) {
+export function NetworkDetail({ networkId, time, distanceKm = null, onBack }: NetworkDetailProps) {
   const query = useReading(networkId);
   const { data: reading, isOffline } = query;
-  const { units, clock } = useSettingsStore();
-  const nowMs = useNow();
+  const units = useSettingsStore(settings => settings.units);
   const refreshControl = useRefreshControl(query.refetch);
+  const timeline = useMemo(() => buildTimeline(reading?.hourlyPoints ?? []), [reading]);
+  const isUnknownNetwork = isUnknownNetworkError(query.error);
   return (
     <Screen
       title={reading?.network.name ?? 'Trail network'}
       subtitle={reading && formatNetworkLocation({ ...reading.network, distanceKm }, units)}
       onBack={onBack}
+      headerAction={reading && <WatchButton reading={reading} />}
       testID="network-detail"
     >
       <ScrollContent refreshControl={refreshControl}>
-        <RetryBanner query={query} />
-        {reading?.modelTime && (
-          <Card>
-            <VerdictBadge
-              size="large"
-              verdict={findPointAt(reading.hourlyPoints, nowMs)?.verdict ?? null}
-            />
-            <AppText variant="caption">
-              {formatFreshness(reading.modelTime, { nowMs, clock, isOffline })}
-            </AppText>
-          </Card>
+        {!isUnknownNetwork && <RetryBanner query={query} />}
+        {reading && timeline && !isUnknownNetwork ? (
+          <ReadingContent reading={reading} timeline={timeline} time={time} isOffline={isOffline} />
+        ) : (
+          <DetailEmptyState query={query} />
         )}
+        {reading && <DetailFooter network={reading.network} />}
       </ScrollContent>
     </Screen>
   );

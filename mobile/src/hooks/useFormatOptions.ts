@@ -1,0 +1,23 @@
+import type { ClockFormat, LocalTime, Units } from '@treadcast/common';
+import { useMemo } from 'react';
+import { useSettingsStore } from '../stores/settingsStore';
+import { toNetworkTime, type Timeline } from '../utils/timeline';
+import { useNow } from './useNow';
+
+export interface FormatOptions {
+  nowMs: number;
+  /** `nowMs` in the network's UTC offset. */
+  localNow: LocalTime;
+  units: Units;
+  clock: ClockFormat;
+}
+
+/** What it takes to describe the hours of `timeline` to the rider. */
+export function useFormatOptions(timeline: Timeline): FormatOptions {
+  const nowMs = useNow();
+  const { units, clock } = useSettingsStore();
+  return useMemo(
+    () => ({ nowMs, localNow: toNetworkTime(timeline, nowMs), units, clock }),
+    [timeline, nowMs, units, clock],
+  );
+}

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useReading } from '../../lib/readings';
 import type { NetworkDetailParams } from '../../navigation/types';
@@ -24,15 +25,19 @@ export function NetworkDetail({ networkId, time, distanceKm = null, onBack }: Ne
   const refreshControl = useRefreshControl(query.refetch);
   const timeline = useMemo(() => buildTimeline(reading?.hourlyPoints ?? []), [reading]);
   const isUnknownNetwork = isUnknownNetworkError(query.error);
+  // With large text, the button would leave the title no room in the header.
+  const isLargeText = useIsLargeText();
+  const watchButton = reading && <WatchButton reading={reading} />;
   return (
     <Screen
       title={reading?.network.name ?? 'Trail network'}
       subtitle={reading && formatNetworkLocation({ ...reading.network, distanceKm }, units)}
       onBack={onBack}
-      headerAction={reading && <WatchButton reading={reading} />}
+      headerAction={!isLargeText && watchButton}
       testID="network-detail"
     >
       <ScrollContent refreshControl={refreshControl}>
+        {isLargeText && watchButton}
         {!isUnknownNetwork && <RetryBanner query={query} />}
         {reading && timeline && !isUnknownNetwork ? (
           <ReadingContent reading={reading} timeline={timeline} time={time} isOffline={isOffline} />

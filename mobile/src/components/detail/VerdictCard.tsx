@@ -13,6 +13,11 @@ import { VerdictBadge } from '../network/VerdictBadge';
 import { buildAnswer } from './answer/answer';
 import { describeHeat } from './answer/heat';
 
+/** Keeps "9 AM" on one line. */
+function joinClockTimes(text: string): string {
+  return text.replace(/ (?=[AP]M\b)/g, '\u00A0');
+}
+
 function Warning({ Icon, message }: { Icon: LucideIcon; message: string }) {
   const { tw, colors } = useTheme();
   return (
@@ -57,9 +62,9 @@ export function VerdictCard({ reading, timeline, isOffline, options }: VerdictCa
         )}
       </View>
       <AppText variant="heading" role="heading">
-        {headline}
+        {joinClockTimes(headline)}
       </AppText>
-      {explanation !== '' && <AppText>{explanation}</AppText>}
+      {explanation !== '' && <AppText>{joinClockTimes(explanation)}</AppText>}
       {heatMessage !== null && <Warning Icon={ThermometerSun} message={heatMessage} />}
       {point && isStale && (
         <Warning

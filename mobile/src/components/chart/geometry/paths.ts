@@ -20,6 +20,8 @@ export interface Bar {
 export const SPAN_DASH_PERIOD = 8;
 
 const MIN_BUCKET_WIDTH = 2;
+/** Bounds the cost of a frame on a wide screen. */
+const MAX_BUCKET_COUNT = 160;
 const MIN_BAR_HEIGHT = 2;
 const BAR_WIDTH_RATIO = 0.8;
 const SNOW_COLUMN_SPACING = 4;
@@ -37,7 +39,8 @@ function getX(scale: TimeScale, hour: number): number {
 /** How many hours are drawn as one. Buckets start at multiples of it, so a pan doesn't regroup them. */
 function getBucketHours(scale: TimeScale): number {
   'worklet';
-  return Math.ceil(MIN_BUCKET_WIDTH / scale.hourWidth);
+  const spanHours = scale.endHour - scale.startHour;
+  return Math.ceil(Math.max(MIN_BUCKET_WIDTH / scale.hourWidth, spanHours / MAX_BUCKET_COUNT));
 }
 
 /**

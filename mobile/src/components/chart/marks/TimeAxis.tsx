@@ -60,7 +60,11 @@ export function TimeAxis() {
   useAnimatedReaction(
     () => getTickWindow(viewport.get(), layout),
     (current, previous) => {
-      if (current.startHour !== previous?.startHour || current.endHour !== previous.endHour) {
+      if (
+        current.startHour !== previous?.startHour ||
+        current.endHour !== previous.endHour ||
+        current.intervalHours !== previous.intervalHours
+      ) {
         scheduleOnRN(setTickWindow, current);
       }
     },

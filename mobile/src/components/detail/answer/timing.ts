@@ -49,13 +49,18 @@ function describeRunEnd(points: UpcomingPoints, endIndex: number, options: Forma
     : `Rideable until about ${endTime}`;
 }
 
+function describeNextRun(points: Point[], endTime: LocalTime, options: FormatOptions): string[] {
+  const nextTime = findNextRideableTime(points, Date.parse(endTime));
+  return nextTime ? [`Rideable again about ${formatTime(nextTime, options)}`] : [];
+}
+
 function describeRideableRun(points: UpcomingPoints, options: FormatOptions): Sentences {
   const endTime = findRideableEndTime(points, options.nowMs);
   if (endTime === null) {
     const knownPoints = listContiguousPoints(points);
     const lastTime = formatTime(knownPoints.at(-1)!.time, options);
     return knownPoints.length > HOURS_PER_DAY && points[0].surfaceState !== 'RAINING'
-      ? [`Good to ride through at least ${lastTime}`]
+      ? [`Good through at least ${lastTime}`]
       : [`Rideable until at least ${lastTime}`];
   }
   const isShortRun = findNextRideableTime(points, options.nowMs) !== points[0].time;
@@ -63,8 +68,7 @@ function describeRideableRun(points: UpcomingPoints, options: FormatOptions): Se
   const sentence = isShortRun
     ? `Rideable only until about ${formatTime(endTime, options)}`
     : describeRunEnd(points, endIndex, options);
-  const nextTime = findNextRideableTime(points, Date.parse(endTime));
-  return nextTime ? [sentence, `Next chance about ${formatTime(nextTime, options)}`] : [sentence];
+  return [sentence, ...describeNextRun(points, endTime, options)];
 }
 
 function describeWait(points: UpcomingPoints, options: FormatOptions): Sentences {
@@ -79,7 +83,10 @@ function describeWait(points: UpcomingPoints, options: FormatOptions): Sentences
   const sentence = `Rideable from about ${formatTime(startTime, options)}`;
   const endTime = findRideableEndTime(points, Date.parse(startTime));
   return endTime && countHoursBetween(startTime, endTime) < HOURS_PER_DAY
-    ? [`${sentence}, but only until ${formatTime(endTime, options)}`]
+    ? [
+        `${sentence}, but only until ${formatTime(endTime, options)}`,
+        ...describeNextRun(points, endTime, options),
+      ]
     : [sentence];
 }
 

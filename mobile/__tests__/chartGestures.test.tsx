@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DAY_MS } from '@treadcast/common';
 import { RefreshControl } from 'react-native';
 import * as ticks from '../src/components/chart/geometry/ticks';
 import * as chartColors from '../src/styles/chartColors';
 import { buildEntitlement } from './support/accountApi';
-import { buildReading } from './support/builders';
+import { buildReading, NOW_MS } from './support/builders';
 import {
   getChartElement,
   getHourOffsetAt,
@@ -15,7 +16,13 @@ import {
   pinchChart,
   PLOT_WIDTH,
 } from './support/chart';
-import { advanceTime, createTestContext, pressControl } from './support/renderApp';
+import {
+  advanceTime,
+  createTestContext,
+  openNetwork,
+  pressControl,
+  restartApp,
+} from './support/renderApp';
 
 function getSpanHours() {
   return getHourOffsetAt(PLOT_WIDTH) - getHourOffsetAt(0);
@@ -157,4 +164,16 @@ test('on Pro, a pan reaches 30 days back', async () => {
   await openDetail(buildReading({ tier: 'pro' }), context);
   await panChart(100_000);
   expect(getHourOffsetAt(0, 240)).toBeCloseTo(-720);
+});
+
+test('offline, the chart ends at the last cached point', async () => {
+  const context = await openDetail();
+  context.api.onGet('/networks/bent-creek/reading').networkError();
+  context.services.clock.setTime(NOW_MS + DAY_MS);
+  await restartApp(context);
+  await openNetwork();
+  await layOutChart();
+  await panChart(-100_000);
+  await performGesture('chart-tap', [{ x: PLOT_WIDTH }]);
+  expect(getReadout()).toHaveTextContent(/^Sun 12 PM/);
 });

@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useReading } from '../../lib/readings';
 import type { NetworkDetailParams } from '../../navigation/types';
 import { useSettingsStore } from '../../stores/settingsStore';
+import { useTheme } from '../../styles/theme';
 import { formatNetworkLocation } from '../../utils/formatNetwork';
 import { buildTimeline } from '../../utils/timeline';
 import { RetryBanner } from '../common/RetryBanner';
@@ -19,6 +21,7 @@ interface NetworkDetailProps extends NetworkDetailParams {
 }
 
 export function NetworkDetail({ networkId, time, distanceKm = null, onBack }: NetworkDetailProps) {
+  const { tw } = useTheme();
   const query = useReading(networkId);
   const { data: reading, isOffline } = query;
   const units = useSettingsStore(settings => settings.units);
@@ -37,7 +40,7 @@ export function NetworkDetail({ networkId, time, distanceKm = null, onBack }: Ne
       testID="network-detail"
     >
       <ScrollContent refreshControl={refreshControl}>
-        {isLargeText && watchButton}
+        {isLargeText && <View style={tw`items-start`}>{watchButton}</View>}
         {!isUnknownNetwork && <RetryBanner query={query} />}
         {reading && timeline && !isUnknownNetwork ? (
           <ReadingContent reading={reading} timeline={timeline} time={time} isOffline={isOffline} />

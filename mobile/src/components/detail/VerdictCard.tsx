@@ -24,7 +24,7 @@ function Warning({ Icon, message }: { Icon: LucideIcon; message: string }) {
     <View style={tw`my-1 flex-row items-center gap-3 rounded-xl bg-warning px-3 py-2`}>
       <Icon size={20} color={colors.foreground} />
       <AppText variant="caption" color="foreground" style={tw`flex-1`}>
-        {message}
+        {joinClockTimes(message)}
       </AppText>
     </View>
   );

@@ -36,7 +36,7 @@ export const LABEL_HEIGHT = 14;
 /** Larger labels would leave no room for the plot. The readout above it scales in full. */
 const MAX_TEXT_SCALE = 1.3;
 const GUTTER_WIDTH = 68;
-const HEADER_HEIGHT = 22;
+const HEADER_HEIGHT = 26;
 const SCORE_HEIGHT = { min: 160, max: 240, widthRatio: 0.46 };
 const SURFACE_HEIGHT = 18;
 const PRECIPITATION_HEIGHT = 38;

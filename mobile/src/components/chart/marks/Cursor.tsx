@@ -12,7 +12,7 @@ import { useTheme } from '../../../styles/theme';
 import { toEpochHour } from '../../../utils/timeline';
 import { useChart } from '../ChartContext';
 import { buildCursorPositions, PILL_HEIGHT, type CursorPositions } from '../geometry/cursor';
-import { clamp, clampHour, getRatioAtHour } from '../geometry/viewport';
+import { clamp, clampHour, END_MARKER_RATIO, getRatioAtHour } from '../geometry/viewport';
 import { ChartPill } from './ChartPill';
 
 const PILL_WIDTH = 56;
@@ -21,23 +21,25 @@ interface CursorItemProps {
   x: DerivedValue<number>;
   positions: DerivedValue<CursorPositions>;
   name: keyof CursorPositions;
-  /** The distance that the item's center keeps from the sides of the plot. */
-  inset?: number;
+  /** A label stays inside the plot, and clear of the end marker. */
+  isLabel?: boolean;
   children: ReactNode;
 }
 
 /** Centers `children` on one of the cursor's positions. */
-function CursorItem({ x, positions, name, inset = 0, children }: CursorItemProps) {
+function CursorItem({ x, positions, name, isLabel = false, children }: CursorItemProps) {
   const { tw } = useTheme();
   const { plotWidth, textScale } = useChart().layout;
   const width = PILL_WIDTH * textScale;
   const height = PILL_HEIGHT * textScale;
+  const minX = isLabel ? width / 2 : 0;
+  const maxX = isLabel ? plotWidth * (1 - END_MARKER_RATIO) - width / 2 : plotWidth;
   const animatedStyle = useAnimatedStyle(() => {
     const y = positions.get()[name];
     const isVisible = y !== null && Math.round(x.get()) >= 0 && x.get() <= plotWidth;
     return {
       opacity: isVisible ? 1 : 0,
-      transform: [{ translateX: clamp(x.get(), inset, plotWidth - inset) }, { translateY: y ?? 0 }],
+      transform: [{ translateX: clamp(x.get(), minX, maxX) }, { translateY: y ?? 0 }],
     };
   });
   const frame = { left: -width / 2, top: -height / 2, width, height };
@@ -91,10 +93,10 @@ export function Cursor({ selectedHour, isShadedVisible }: CursorProps) {
           <CursorItem x={x} positions={positions} name="shaded">
             <Dot size={11} color={chartColors.shaded} />
           </CursorItem>
-          <CursorItem x={x} positions={positions} name="exposedLabel" inset={pillWidth / 2}>
+          <CursorItem x={x} positions={positions} name="exposedLabel" isLabel>
             <ChartPill label="Exposed" backgroundColor={colors.accent} width={pillWidth} />
           </CursorItem>
-          <CursorItem x={x} positions={positions} name="shadedLabel" inset={pillWidth / 2}>
+          <CursorItem x={x} positions={positions} name="shadedLabel" isLabel>
             <ChartPill label="Shaded" backgroundColor={chartColors.shaded} width={pillWidth} />
           </CursorItem>
         </>

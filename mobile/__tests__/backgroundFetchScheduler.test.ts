@@ -1,4 +1,4 @@
-import { AppRegistry, DeviceEventEmitter } from 'react-native';
+import { AppRegistry, AppState, DeviceEventEmitter, Platform } from 'react-native';
 import nativeModule from 'react-native-background-fetch/src/NativeBackgroundFetch';
 import { backgroundFetchScheduler } from '../src/services/background/backgroundFetchScheduler';
 
@@ -35,6 +35,19 @@ test('keeps running after termination and after a reboot', () => {
     stopOnTerminate: false,
     startOnBoot: true,
   });
+});
+
+test('on Android, a headless launch defers the configuration until the app is active', () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  AppState.currentState = 'background';
+  nativeModule.configure.mockClear();
+  backgroundFetchScheduler.registerTask(task);
+  platform.restore();
+  expect(nativeModule.configure).not.toHaveBeenCalled();
+
+  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
+  onAppStateChange('active');
+  expect(nativeModule.configure).toHaveBeenCalledTimes(1);
 });
 
 describe.each([

@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch, { type BackgroundFetchConfig } from 'react-native-background-fetch';
 import type { BackgroundScheduler } from './types';
 
@@ -10,18 +11,40 @@ const FETCH_CONFIG: BackgroundFetchConfig = {
   startOnBoot: true,
 };
 
+function callOnceActive(callback: () => void): void {
+  if (AppState.currentState === 'active') {
+    callback();
+    return;
+  }
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      subscription.remove();
+      callback();
+    }
+  });
+}
+
 export const backgroundFetchScheduler: BackgroundScheduler = {
   registerTask(task) {
     function runTask(taskId: string) {
       return task().finally(() => BackgroundFetch.finish(taskId));
     }
 
-    // Android calls this instead of the callbacks below once the app has been terminated.
+    function configureFetch() {
+      BackgroundFetch.configure(FETCH_CONFIG, runTask, BackgroundFetch.finish).catch(() => {
+        // iOS rejects while Background App Refresh is off. Messages then arrive on foreground.
+      });
+    }
+
+    // Android calls this instead of the configured callbacks once the app has been terminated.
     BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
       timeout ? BackgroundFetch.finish(taskId) : runTask(taskId),
     );
-    BackgroundFetch.configure(FETCH_CONFIG, runTask, BackgroundFetch.finish).catch(() => {
-      // iOS rejects while Background App Refresh is off. Messages then arrive on foreground.
-    });
+    if (Platform.OS === 'android') {
+      // Configuring reschedules the job, which in a headless launch would cancel the running one.
+      callOnceActive(configureFetch);
+    } else {
+      configureFetch();
+    }
   },
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { findPointAt, HOUR_MS } from '@treadcast/common';
 import { DRY_WEATHER } from '@treadcast/dev/weather/weatherSource.ts';
 import { expect, test } from './support/fixtures.ts';
-import { openTab, watchNearbyNetwork } from './support/watches.ts';
+import { openTab, watchNearbyNetwork } from './support/actions.ts';
 
 const MAX_DRYING_HOURS = 48;
 

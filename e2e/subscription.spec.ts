@@ -6,7 +6,7 @@ import {
   openTab,
   pressButton,
   watchNearbyNetwork,
-} from './support/watches.ts';
+} from './support/actions.ts';
 
 test.describe('a second watch on the free tier', () => {
   let networks;

@@ -5,7 +5,7 @@ import {
   openTab,
   pressButton,
   watchNearbyNetwork,
-} from './support/watches.ts';
+} from './support/actions.ts';
 
 async function swipeLeft(page, locator) {
   const { x, y, width } = await locator.boundingBox();

@@ -11,7 +11,7 @@ const DRYING_CONDITIONS = buildConditions(hourOffset => (hourOffset < 22 ? 30 : 
 
 test.each([
   ['Good to ride', () => 90],
-  ['Good until Sat 2 PM', hourOffset => (hourOffset < 50 ? 90 : 30)],
+  ['Rideable until Sat 2 PM', hourOffset => (hourOffset < 50 ? 90 : 30)],
   ['Rideable from Fri 10 AM', hourOffset => (hourOffset < 22 ? 30 : 70)],
   ['Not rideable soon', hourOffset => (hourOffset === 5 ? 60 : 30)],
 ])('describeOutlook returns "%s"', (expectedText, getScore) => {

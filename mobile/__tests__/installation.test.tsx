@@ -67,12 +67,13 @@ test('retries a change that failed', async () => {
   expect((await getSentSettings(context)).clock).toBe('24h');
 });
 
-test('with notifications denied, the toggles are disabled', async () => {
+test('with notifications denied, only the roundup can be changed', async () => {
   const context = createProContext();
   context.services.notifier.permission = 'denied';
   await renderSettings(context);
   await screen.findByText('Open system settings');
-  expect(screen.getAllByRole('switch', { disabled: true })).toHaveLength(4);
+  expect(screen.getAllByRole('switch', { disabled: true })).toHaveLength(3);
+  expect(screen.getByRole('switch', { name: /Saturday roundup/ })).toBeEnabled();
 });
 
 describe('the roundup area', () => {

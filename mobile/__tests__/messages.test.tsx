@@ -1,5 +1,6 @@
 import { MESSAGE_TYPES } from '@treadcast/common';
 import { readCachedReading } from '../src/offline/readingCache';
+import { updateSettings } from '../src/stores/settingsStore';
 import { queueWatchEdit } from '../src/stores/watchStore';
 import { NOW_MS } from './support/builders';
 import { renderApp, restartApp } from './support/renderApp';
@@ -67,6 +68,12 @@ describe('the background task', () => {
   test('caches the watched readings', async () => {
     await runBackgroundTask();
     expect(await readCachedReading('bent-creek', NOW_MS)).not.toBeNull();
+  });
+
+  test('sends nothing before onboarding is complete', async () => {
+    updateSettings({ hasCompletedOnboarding: false });
+    await runBackgroundTask();
+    expect(context.api.history).toHaveLength(0);
   });
 
   test('sends pending edits', async () => {

@@ -53,3 +53,10 @@ test('a storage read error at launch loses no setting', async () => {
   await pressControl('Try again');
   expect(await screen.findByText('Within 50 mi of you')).toBeOnTheScreen();
 });
+
+test('a failed write is shown', async () => {
+  const setItem = jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('Disk is full'));
+  await pressControl('Metric', 'radio');
+  setItem.mockRestore();
+  expect(await screen.findByText(/Couldn’t save to this phone/)).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import type { Services } from '../services/types';
 import { hydrateStores } from '../stores/hydrateStores';
+import { useSettingsStore } from '../stores/settingsStore';
 import { refreshEntitlement } from './entitlement';
 import { syncInstallation } from './installation';
 import { displayIncomingMessages } from './messages';
@@ -10,6 +11,9 @@ import { updateWidget } from './widget';
 /** A failed step doesn't stop the others. Readings come last, as the system can end the task. */
 async function runBackgroundSync(services: Services): Promise<void> {
   await hydrateStores();
+  if (!useSettingsStore.getState().hasCompletedOnboarding) {
+    return;
+  }
   // Edits precede the poll, so that the server omits the alerts that they turn off.
   await Promise.allSettled([
     syncWatches(services),

@@ -50,5 +50,5 @@ export function describeOutlook(
     return `Rideable from ${formatHour(startIndex, nextRideableTime ?? forecastStartTime)}`;
   }
   const endIndex = scores.findIndex(score => score !== null && !isRideable(score));
-  return endIndex === -1 ? 'Good to ride' : `Good until ${formatHour(endIndex)}`;
+  return endIndex === -1 ? 'Good to ride' : `Rideable until ${formatHour(endIndex)}`;
 }

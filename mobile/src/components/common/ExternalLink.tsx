@@ -20,7 +20,7 @@ export function ExternalLink({ label, target }: ExternalLinkProps) {
   }
 
   return (
-    <Touchable role="link" onPress={openTarget} style={tw`flex-row items-center gap-2`}>
+    <Touchable role="link" onPress={openTarget} style={tw`flex-row items-center gap-2 py-2`}>
       <AppText variant="strong" color="accent" style={tw`shrink`}>
         {label}
       </AppText>

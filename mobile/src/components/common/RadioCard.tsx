@@ -13,7 +13,7 @@ interface RadioCardProps {
   onPress(): void;
 }
 
-/** One option of a `radiogroup`. `detail` wraps below `label` if both don't fit on one line. */
+/** One option of a `radiogroup`. */
 export function RadioCard({ label, detail, isChecked, onPress }: RadioCardProps) {
   const { tw, colors } = useTheme();
   const Icon = isChecked ? CircleCheck : Circle;
@@ -24,12 +24,12 @@ export function RadioCard({ label, detail, isChecked, onPress }: RadioCardProps)
       onPress={onPress}
       style={tw.style(
         CARD_CLASSES,
-        'flex-row items-center gap-3 py-3',
+        'flex-row items-center gap-3 py-2',
         isChecked && 'border-accent bg-selected',
       )}
     >
       <Icon size={24} color={isChecked ? colors.accent : colors.muted} />
-      <View style={tw`flex-1 flex-row flex-wrap justify-between gap-x-4`}>
+      <View style={tw`flex-1`}>
         <AppText variant="strong">{label}</AppText>
         <AppText color="muted">{detail}</AppText>
       </View>

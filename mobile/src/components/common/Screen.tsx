@@ -24,7 +24,7 @@ export function Screen({ title, subtitle, onBack, headerAction, children, testID
   const { tw } = useTheme();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={tw`flex-1 bg-background`} testID={testID}>
-      <View style={tw`min-h-15 flex-row items-center px-4 py-2`}>
+      <View style={tw`min-h-15 flex-row items-center px-4 py-2`} testID="screen-header">
         {onBack && (
           <IconButton Icon={ChevronLeft} label="Back" onPress={onBack} style={tw`-ml-3`} />
         )}

@@ -43,7 +43,7 @@ function ValueCell({ value, isPro = false }: { value: FeatureValue; isPro?: bool
   const color = isPro ? 'accent' : 'muted';
   const Icon = value ? Check : Minus;
   return (
-    <View style={tw.style('items-center', isPro ? 'w-24' : 'w-18')}>
+    <View style={tw.style('items-center', isPro ? 'w-22' : 'w-17')}>
       {typeof value === 'string' ? (
         <AppText variant={isPro ? 'strong' : 'body'} color={color} maxFontSizeMultiplier={1.2}>
           {value}

@@ -22,6 +22,8 @@ export function NotificationSettings() {
         label="Saturday roundup"
         description="Friday evenings. Treadcast stores your rough area to include nearby networks."
         requiresPro
+        // It also controls whether the server stores the area.
+        requiresPermission={false}
         value={roundupEnabled}
         onChange={value => updateSettings({ roundupEnabled: value })}
       />

@@ -36,6 +36,8 @@ interface AlertSwitchProps {
   label: string;
   description?: string;
   requiresPro: boolean;
+  /** False for a setting that also has an effect without notifications. */
+  requiresPermission?: boolean;
   value: boolean;
   onChange(value: boolean): void;
 }
@@ -45,6 +47,7 @@ export function AlertSwitch({
   label,
   description,
   requiresPro,
+  requiresPermission = true,
   value,
   onChange,
 }: AlertSwitchProps) {
@@ -67,7 +70,7 @@ export function AlertSwitch({
       label={isLocked ? `${label} (Pro)` : label}
       description={description}
       value={value && !isLocked}
-      disabled={permission === 'denied'}
+      disabled={requiresPermission && permission === 'denied'}
       onChange={handleChange}
     />
   );

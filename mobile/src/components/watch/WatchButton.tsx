@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { FREE_WATCH_LIMIT, type Reading } from '@treadcast/common';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import Check from 'lucide-react-native/icons/check';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useWindowDimensions } from 'react-native';
 import { useAddWatch } from '../../hooks/useAddWatch';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTier } from '../../hooks/useTier';
 import { useHasPendingEdit, useWatchList } from '../../hooks/useWatchList';
 import { queueWatchEdit } from '../../stores/watchStore';
@@ -14,9 +16,12 @@ import { AppText } from '../common/AppText';
 import { MAX_HEADER_FONT_SCALE } from '../common/Screen';
 import { Touchable } from '../common/Touchable';
 
+/** In a narrower header, the label would leave no room for the title. */
+const LABEL_MIN_WIDTH = 360;
+
 const APPEARANCES = {
   unwatched: { Icon: Bell, label: 'Watch', accessibleName: 'Watch' },
-  active: { Icon: Check, label: 'Watching', accessibleName: 'Watching' },
+  active: { Icon: BellRing, label: 'Watching', accessibleName: 'Watching' },
   muted: { Icon: BellOff, label: 'Watching', accessibleName: 'Watching, muted' },
   pending: { Icon: CloudUpload, label: 'Watching', accessibleName: 'Watching, waiting to sync' },
 };
@@ -24,6 +29,9 @@ const APPEARANCES = {
 /** Watches or unwatches the network of `reading`. It is sized for a Screen's `headerAction`. */
 export function WatchButton({ reading }: { reading: Reading }) {
   const { tw, colors } = useTheme();
+  const { width } = useWindowDimensions();
+  // With large text, the button is below the header.
+  const hasLabel = useIsLargeText() || width >= LABEL_MIN_WIDTH;
   const navigation = useNavigation();
   const tier = useTier();
   const addWatch = useAddWatch();
@@ -59,15 +67,17 @@ export function WatchButton({ reading }: { reading: Reading }) {
       accessibilityHint={watch && 'Stops watching this network'}
       onPress={toggleWatch}
       style={tw.style(
-        'flex-row items-center gap-1.5 rounded-full border px-3',
+        'flex-row items-center justify-center gap-1.5 rounded-full border px-3',
         watch ? 'border-accent bg-selected' : 'border-primary bg-primary',
       )}
       testID="watch-button"
     >
       <Icon size={18} color={colors[color]} />
-      <AppText variant="strong" color={color} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-        {label}
-      </AppText>
+      {hasLabel && (
+        <AppText variant="strong" color={color} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

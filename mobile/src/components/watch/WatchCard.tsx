@@ -20,10 +20,11 @@ const REMOVE_SWIPE_DISTANCE = 110;
 /** An edit that the server confirms sooner doesn't shift the layout. */
 const PENDING_LABEL_DELAY_MS = 800;
 
+/** Its margin keeps it from showing at the card's antialiased corners. */
 function RemoveAction() {
   const { tw, colors } = useTheme();
   return (
-    <View aria-hidden style={tw`flex-1 items-end justify-center rounded-2xl bg-danger px-6`}>
+    <View aria-hidden style={tw`m-0.5 flex-1 items-end justify-center rounded-2xl bg-danger px-6`}>
       <View style={tw`items-center gap-1`}>
         <Trash size={24} color={colors.background} />
         <AppText variant="strong" color="background">

@@ -34,28 +34,34 @@ async function deliverNotifications(page) {
   return page.evaluate('fakeServices.notifier.displayedMessages');
 }
 
-test('a network that dries sends one ready alert, and none within 12 hours', async ({
-  page,
-  openApp,
-  postControl,
-  server,
-}) => {
-  await postControl('/dev/rain', { precipMm: 18 });
-  await openApp();
-  const { id, name } = await watchNearbyNetwork(page, 0);
-  await openTab(page, 'Watched');
-  await expect(page.getByTestId(`watch-card-${id}`)).toContainText('SOFT');
+test.describe('a watched network that dries from SOFT to RIDEABLE', () => {
+  let id;
+  let name;
 
-  await advanceUntilRideable({ server, postControl }, id);
-  expect(await deliverNotifications(page)).toMatchObject([
-    { type: 'ready', title: expect.stringContaining(name), url: `treadcast://networks/${id}` },
-  ]);
+  test.beforeEach(async ({ page, openApp, postControl, server }) => {
+    await postControl('/dev/rain', { precipMm: 18 });
+    await openApp();
+    ({ id, name } = await watchNearbyNetwork(page, 0));
+    await openTab(page, 'Watched');
+    await expect(page.getByTestId(`watch-card-${id}`)).toContainText('SOFT');
+    await advanceUntilRideable({ server, postControl }, id);
+  });
 
-  await postControl('/dev/rain', { precipMm: 3 });
-  const dryingHours = await advanceUntilRideable({ server, postControl }, id);
-  expect(dryingHours).toBeGreaterThan(0);
-  expect(dryingHours).toBeLessThan(12);
-  expect(await deliverNotifications(page)).toHaveLength(1);
+  test('sends one ready alert', async ({ page }) => {
+    expect(await deliverNotifications(page)).toMatchObject([
+      { type: 'ready', title: expect.stringContaining(name), url: `treadcast://networks/${id}` },
+    ]);
+  });
+
+  test('sends no second alert within 12 hours', async ({ page, postControl, server }) => {
+    expect(await deliverNotifications(page)).toHaveLength(1);
+
+    await postControl('/dev/rain', { precipMm: 3 });
+    const dryingHours = await advanceUntilRideable({ server, postControl }, id);
+    expect(dryingHours).toBeGreaterThan(0);
+    expect(dryingHours).toBeLessThan(12);
+    expect(await deliverNotifications(page)).toHaveLength(1);
+  });
 });
 
 test('the Friday notification opens a roundup of nearby networks', async ({

@@ -12,7 +12,7 @@ export interface FormatOptions {
   clock: ClockFormat;
 }
 
-/** What it takes to describe the hours of `timeline` to the rider. */
+/** The current time, units and clock for formatting the hours of `timeline`. */
 export function useFormatOptions(timeline: Timeline): FormatOptions {
   const nowMs = useNow();
   const { units, clock } = useSettingsStore();

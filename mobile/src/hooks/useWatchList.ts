@@ -4,7 +4,7 @@ import { useWatchStore } from '../stores/watchStore';
 import { buildOptimisticList } from '../utils/watchEdits';
 import { useTier } from './useTier';
 
-/** The watches as the rider sees them: with pending edits applied, and muted by the tier. */
+/** The optimistic list: pending edits are applied, and `muted` follows the tier. */
 export function useWatchList(): WatchList {
   const state = useWatchStore();
   const tier = useTier();

@@ -10,7 +10,7 @@ import { useHourSelection } from './useHourSelection';
 export function useChartState(timeline: Timeline, nowMs: number, requestedTime?: LocalTime) {
   const series = useMemo(() => buildChartSeries(timeline), [timeline]);
   const currentHour = toEpochHour(nowMs);
-  // A link can carry any text as its time.
+  // A missing or invalid `requestedTime` parses to NaN.
   const requestedMs = Date.parse(requestedTime ?? '');
   const requestedHour = Number.isNaN(requestedMs) ? null : toEpochHour(requestedMs);
 

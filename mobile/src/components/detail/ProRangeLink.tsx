@@ -6,7 +6,7 @@ import { HOURS_PER_DAY } from '../../utils/timeline';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 
-/** Tells a free rider what lies beyond the ends of the chart. */
+/** On the free tier, states Pro's chart range and opens the Paywall. */
 export function ProRangeLink() {
   const { tw } = useTheme();
   const navigation = useNavigation();

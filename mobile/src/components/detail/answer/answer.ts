@@ -19,7 +19,7 @@ export interface Answer {
 const RECENT_RAIN_HOURS = 72;
 const MIN_RECENT_RAIN_MM = 1;
 
-/** A surface that matters more to a rider than the timing does. */
+/** The headline for a `surfaceState` that takes precedence over the timing, else null. */
 function describeSurface({ surfaceState, score }: Point): string | null {
   switch (surfaceState) {
     case 'RAINING':
@@ -66,7 +66,7 @@ function joinSentences(sentences: (string | null)[]): string {
   return sentences.flatMap(sentence => (sentence ? `${sentence}.` : [])).join(' ');
 }
 
-/** Whether the rider can ride now, if not then when, and why. */
+/** Describes the current hour's conditions, their cause, and when they change. */
 export function buildAnswer(points: Point[], options: FormatOptions): Answer {
   const { nowMs, localNow, clock } = options;
   const current = findPointAt(points, nowMs);

@@ -10,9 +10,14 @@ export function findPointAt<T extends { time: LocalTime }>(
   return points.find(point => Date.parse(point.time) === hourMs);
 }
 
-/** The score of the hour that contains `timeMs`, so that cached `conditions` advance by themselves. */
-export function getScoreAt(conditions: Conditions, timeMs: number): number | null {
+/** The index in `forecastScores` of the hour that contains `timeMs`. */
+export function getForecastIndex(conditions: Conditions, timeMs: number): number {
   const hourIndex = Math.floor((timeMs - Date.parse(conditions.forecastStartTime)) / HOUR_MS);
   // A device clock that is behind the server's gives a negative index.
-  return conditions.forecastScores[Math.max(0, hourIndex)] ?? null;
+  return Math.max(0, hourIndex);
+}
+
+/** The score of the hour that contains `timeMs`, so that cached `conditions` advance by themselves. */
+export function getScoreAt(conditions: Conditions, timeMs: number): number | null {
+  return conditions.forecastScores[getForecastIndex(conditions, timeMs)] ?? null;
 }

@@ -11,4 +11,3 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 
 /** The body of `POST /entitlement`. Only the store's PurchaseVerifier interprets `proof`. */
 export const purchaseProofSchema = z.object({ proof: tokenSchema });
-export type PurchaseProof = z.infer<typeof purchaseProofSchema>;

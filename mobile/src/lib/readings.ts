@@ -15,8 +15,6 @@ import { summarizeReading } from '../utils/summarizeReading';
 import { callApi } from './api';
 import { useApiQuery, type ApiQuery } from './useApiQuery';
 
-export const READINGS_QUERY_KEY = ['readings'];
-
 /** Fetches the tier's whole range, and caches it for offline use. */
 export async function fetchReading(services: Services, networkId: string): Promise<Reading> {
   const reading = await callApi(services, {
@@ -39,7 +37,7 @@ export function useReading(networkId: string): ApiQuery<Reading> {
   const tier = useTier();
   const currentHourMs = floorToHour(useNow());
   const query = useApiQuery({
-    queryKey: [...READINGS_QUERY_KEY, networkId],
+    queryKey: ['readings', networkId],
     fetchData: () => fetchReading(services, networkId),
     readCache: () => readCachedReading(networkId, services.clock.now()),
   });

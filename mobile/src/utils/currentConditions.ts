@@ -1,6 +1,7 @@
 import {
   findRideableStartIndex,
   formatDayTime,
+  getForecastIndex,
   getScoreAt,
   getVerdict,
   HOUR_MS,
@@ -18,8 +19,7 @@ export function getCurrentVerdict(conditions: Conditions | null, nowMs: number):
 
 /** The scores from the hour that contains `nowMs`, since cached `conditions` start in the past. */
 export function listUpcomingScores(conditions: Conditions, nowMs: number): (number | null)[] {
-  const elapsedHours = Math.floor((nowMs - Date.parse(conditions.forecastStartTime)) / HOUR_MS);
-  return conditions.forecastScores.slice(Math.max(0, elapsedHours));
+  return conditions.forecastScores.slice(getForecastIndex(conditions, nowMs));
 }
 
 /** When the network becomes, or stops being, rideable. Null if `conditions` have run out. */
@@ -28,10 +28,9 @@ export function describeOutlook(
   nowMs: number,
   clock: ClockFormat,
 ): string | null {
-  const { forecastStartTime, forecastScores, nextRideableTime } = conditions;
+  const { forecastStartTime, nextRideableTime } = conditions;
   const scores = listUpcomingScores(conditions, nowMs);
-  const firstHourMs =
-    Date.parse(forecastStartTime) + (forecastScores.length - scores.length) * HOUR_MS;
+  const firstHourMs = Date.parse(forecastStartTime) + getForecastIndex(conditions, nowMs) * HOUR_MS;
 
   function formatHour(index: number, referenceTime = forecastStartTime): string {
     const time = toLocalTime(firstHourMs + index * HOUR_MS, referenceTime);

@@ -2,6 +2,7 @@ import { floorToHour, HOUR_MS } from '@treadcast/common';
 import type { WeatherHistory } from '../db/weatherHistory.ts';
 import {
   interpolateGaps,
+  isHourComplete,
   WEATHER_VARIABLES,
   type WeatherSeries,
   type WeatherVariable,
@@ -40,10 +41,11 @@ export function mergeWeather(
   fetched: LocationWeather,
   nowMs: number,
 ): { startMs: number; series: WeatherSeries } | null {
-  const isHourComplete = (_value: unknown, index: number) =>
-    WEATHER_VARIABLES.every(variable => fetched.series[variable][index] !== null);
-  const firstIndex = fetched.series.precipMm.findIndex(isHourComplete);
-  const endMs = fetched.startMs + fetched.series.precipMm.findLastIndex(isHourComplete) * HOUR_MS;
+  const completeFlags = fetched.series.precipMm.map((_, index) =>
+    isHourComplete(fetched.series, index),
+  );
+  const firstIndex = completeFlags.indexOf(true);
+  const endMs = fetched.startMs + completeFlags.lastIndexOf(true) * HOUR_MS;
   if (firstIndex === -1 || endMs < floorToHour(nowMs)) {
     return null;
   }

@@ -4,6 +4,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import { View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useTheme } from '../../styles/theme';
+import { HOURS_PER_DAY } from '../../utils/timeline';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
@@ -17,7 +18,11 @@ interface Feature {
 
 function buildRangeFeature(label: string, limit: 'historyHours' | 'forecastHours'): Feature {
   const { free, pro } = TIER_LIMITS;
-  return { label, free: `${free[limit] / 24} days`, pro: `${pro[limit] / 24} days` };
+  return {
+    label,
+    free: `${free[limit] / HOURS_PER_DAY} days`,
+    pro: `${pro[limit] / HOURS_PER_DAY} days`,
+  };
 }
 
 const FEATURES: Feature[] = [

@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { LocalTime, Network } from '@treadcast/common';
-import { useTier } from '../../hooks/useTier';
+import { useOpenProRoute } from '../../hooks/useOpenProRoute';
 import { updatePlannerSelection } from '../../stores/plannerStore';
 import { Button } from '../common/Button';
 
@@ -10,18 +9,11 @@ interface PlanTimeButtonProps {
 }
 
 export function PlanTimeButton({ network, time }: PlanTimeButtonProps) {
-  const navigation = useNavigation();
-  const tier = useTier();
+  const openProRoute = useOpenProRoute();
 
   function openPlanner() {
     updatePlannerSelection({ date: null, carriedTime: time, carriedNetwork: network });
-    if (tier === 'pro') {
-      navigation.navigate('Tabs', { screen: 'Planner' }, { pop: true });
-    } else {
-      navigation.navigate('Paywall', {
-        nextRoute: { name: 'Tabs', params: { screen: 'Planner' } },
-      });
-    }
+    openProRoute({ name: 'Tabs', params: { screen: 'Planner' } });
   }
 
   return <Button label="Plan this time" onPress={openPlanner} />;

@@ -1,21 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useTier } from '../../hooks/useTier';
+import { useOpenProRoute } from '../../hooks/useOpenProRoute';
 import { Button } from '../common/Button';
 
 export function RoundupButton() {
-  const navigation = useNavigation();
-  const tier = useTier();
-
-  function openRoundup() {
-    if (tier === 'pro') {
-      navigation.navigate('Roundup');
-    } else {
-      navigation.navigate('Paywall', { nextRoute: { name: 'Roundup' } });
-    }
-  }
-
+  const openProRoute = useOpenProRoute();
   return (
-    <Button variant="outline" label="Saturday roundup" Icon={CalendarCheck} onPress={openRoundup} />
+    <Button
+      variant="outline"
+      label="Saturday roundup"
+      Icon={CalendarCheck}
+      onPress={() => openProRoute({ name: 'Roundup' })}
+    />
   );
 }

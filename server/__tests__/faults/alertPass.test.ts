@@ -3,7 +3,7 @@ import { seedPendingAlerts } from '@treadcast/dev/database/seedPendingAlerts.ts'
 import { createDeployment, runProgram } from '@treadcast/dev/production/deployment.ts';
 import { waitUntil } from '@treadcast/dev/waitUntil.ts';
 import { DRY_WEATHER } from '@treadcast/dev/weather/weatherSource.ts';
-import supertest from 'supertest';
+import { createClient } from '../support/deploymentClient.ts';
 import { ALERT_BATCH_WATCH_COUNT } from '../../src/db/recipients.ts';
 import { ALL_ALERTS } from '../support/requestBodies.ts';
 import { buildCatalogNetwork, watchNetworks } from '../support/testServer.ts';
@@ -22,10 +22,6 @@ beforeEach(async () => {
   pool = deployment.database.pool;
 });
 afterEach(() => deployment.remove());
-
-function createClient(server, installId) {
-  return supertest.agent(server.url).auth(installId, { type: 'bearer' });
-}
 
 async function countMessages() {
   const { rows } = await pool.query(
